@@ -1,0 +1,4 @@
+export * from './analyze';
+export * from './blob';
+export * from './thumbnail';
+export * from './types';

@@ -1,0 +1,5 @@
+import type { ProviderName } from '@bikeskilog/core/api';
+
+export interface ActivityProvider {
+  name: ProviderName;
+}
