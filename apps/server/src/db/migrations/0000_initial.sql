@@ -1,0 +1,254 @@
+CREATE TABLE "changes" (
+	"user_id" text NOT NULL,
+	"collection" text NOT NULL,
+	"id" text NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	CONSTRAINT "changes_user_id_collection_id_pk" PRIMARY KEY("user_id","collection","id")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"units" text NOT NULL,
+	"default_bike_id" text,
+	"default_skis_id" text,
+	"default_snowboard_id" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "activities" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"gear_id" text,
+	"not_my_gear" boolean NOT NULL,
+	"sport" text NOT NULL,
+	"setting" text NOT NULL,
+	"source" text NOT NULL,
+	"external_id" text,
+	"device_name" text,
+	"start_at" timestamp with time zone NOT NULL,
+	"utc_offset_min" integer NOT NULL,
+	"elapsed_sec" integer NOT NULL,
+	"moving_sec" integer NOT NULL,
+	"pedaled_sec" integer NOT NULL,
+	"distance_m" double precision NOT NULL,
+	"climb_m" double precision NOT NULL,
+	"pedaled_climb_m" double precision NOT NULL,
+	"descent_m" double precision NOT NULL,
+	"runs" integer NOT NULL,
+	"uplift" text,
+	"conditions" text,
+	"confirmed" boolean NOT NULL,
+	"track_ref" text,
+	"thumbnail" text,
+	"segments" jsonb NOT NULL,
+	"flips" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"trim" jsonb,
+	"duplicate_of" text,
+	"in_review" boolean NOT NULL,
+	"merged_ids" text[] DEFAULT '{}' NOT NULL,
+	"gear_chosen" boolean NOT NULL,
+	"conditions_chosen" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "activity_copies" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"arrival" bigint GENERATED ALWAYS AS IDENTITY (sequence name "activity_copies_arrival_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"activity_id" text,
+	"source" text NOT NULL,
+	"external_id" text,
+	"start_at" timestamp with time zone,
+	"end_at" timestamp with time zone,
+	"facts" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "tracks" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"blob" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "connections" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"provider" text NOT NULL,
+	"state" text NOT NULL,
+	"last_sync_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "gear" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"type" text NOT NULL,
+	"name" text NOT NULL,
+	"brand" text NOT NULL,
+	"model" text NOT NULL,
+	"year" integer,
+	"suspension" text,
+	"retired" boolean NOT NULL,
+	"starting_hours" double precision NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "parts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"gear_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"name" text,
+	"interval_hours" double precision NOT NULL,
+	"wears_on" text NOT NULL,
+	"starting_hours" double precision NOT NULL,
+	"fitted_at" timestamp with time zone,
+	"enabled" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "routes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"name" text NOT NULL,
+	"polyline" text NOT NULL,
+	"distance_m" double precision NOT NULL,
+	"climb_m" double precision,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "service_records" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"gear_id" text NOT NULL,
+	"part_ids" text[] NOT NULL,
+	"date" date NOT NULL,
+	"serviced_at" timestamp with time zone NOT NULL,
+	"note" text NOT NULL,
+	"photo_url" text,
+	"source" text NOT NULL,
+	"kind" text NOT NULL,
+	"shop_name" text
+);
+--> statement-breakpoint
+CREATE TABLE "estimates" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"gear_id" text NOT NULL,
+	"shop_name" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"items" jsonb NOT NULL,
+	"total" integer NOT NULL,
+	"currency" text NOT NULL,
+	"state" text NOT NULL,
+	"responded_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "shop_links" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"gear_id" text NOT NULL,
+	"shop_name" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "suspension_setups" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"gear_id" text NOT NULL,
+	"label" text NOT NULL,
+	"fork_psi" double precision,
+	"shock_psi" double precision,
+	"sag_pct" double precision,
+	"rebound_clicks" integer,
+	"compression_clicks" integer,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trail_efforts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"trail_id" text NOT NULL,
+	"activity_id" text NOT NULL,
+	"start_at" timestamp with time zone NOT NULL,
+	"elapsed_sec" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trails" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text,
+	"name" text NOT NULL,
+	"polyline" text NOT NULL,
+	"length_m" double precision NOT NULL,
+	"shared" boolean NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "changes" ADD CONSTRAINT "changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_copies" ADD CONSTRAINT "activity_copies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_copies" ADD CONSTRAINT "activity_copies_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracks" ADD CONSTRAINT "tracks_id_activity_copies_id_fk" FOREIGN KEY ("id") REFERENCES "public"."activity_copies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracks" ADD CONSTRAINT "tracks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "connections" ADD CONSTRAINT "connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gear" ADD CONSTRAINT "gear_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parts" ADD CONSTRAINT "parts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parts" ADD CONSTRAINT "parts_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_records" ADD CONSTRAINT "service_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_records" ADD CONSTRAINT "service_records_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "estimates" ADD CONSTRAINT "estimates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "estimates" ADD CONSTRAINT "estimates_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shop_links" ADD CONSTRAINT "shop_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shop_links" ADD CONSTRAINT "shop_links_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suspension_setups" ADD CONSTRAINT "suspension_setups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suspension_setups" ADD CONSTRAINT "suspension_setups_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trail_efforts" ADD CONSTRAINT "trail_efforts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trail_efforts" ADD CONSTRAINT "trail_efforts_trail_id_trails_id_fk" FOREIGN KEY ("trail_id") REFERENCES "public"."trails"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trail_efforts" ADD CONSTRAINT "trail_efforts_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trails" ADD CONSTRAINT "trails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "changes_user_id_revision_index" ON "changes" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "activities_user_id_start_at_id_index" ON "activities" USING btree ("user_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "activities_gear_id_index" ON "activities" USING btree ("gear_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "activity_copies_user_id_source_external_id_index" ON "activity_copies" USING btree ("user_id","source","external_id");--> statement-breakpoint
+CREATE INDEX "activity_copies_user_id_start_at_index" ON "activity_copies" USING btree ("user_id","start_at");--> statement-breakpoint
+CREATE INDEX "activity_copies_activity_id_index" ON "activity_copies" USING btree ("activity_id");--> statement-breakpoint
+CREATE INDEX "tracks_user_id_index" ON "tracks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "connections_user_id_provider_index" ON "connections" USING btree ("user_id","provider");--> statement-breakpoint
+CREATE INDEX "gear_user_id_index" ON "gear" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "parts_user_id_index" ON "parts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "parts_gear_id_index" ON "parts" USING btree ("gear_id");--> statement-breakpoint
+CREATE INDEX "routes_user_id_index" ON "routes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "service_records_user_id_index" ON "service_records" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "service_records_gear_id_index" ON "service_records" USING btree ("gear_id");--> statement-breakpoint
+CREATE INDEX "estimates_user_id_index" ON "estimates" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "estimates_gear_id_index" ON "estimates" USING btree ("gear_id");--> statement-breakpoint
+CREATE INDEX "shop_links_user_id_index" ON "shop_links" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "shop_links_gear_id_index" ON "shop_links" USING btree ("gear_id");--> statement-breakpoint
+CREATE INDEX "suspension_setups_user_id_index" ON "suspension_setups" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "suspension_setups_gear_id_index" ON "suspension_setups" USING btree ("gear_id");--> statement-breakpoint
+CREATE INDEX "trail_efforts_user_id_index" ON "trail_efforts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "trail_efforts_trail_id_index" ON "trail_efforts" USING btree ("trail_id");--> statement-breakpoint
+CREATE INDEX "trail_efforts_activity_id_index" ON "trail_efforts" USING btree ("activity_id");--> statement-breakpoint
+CREATE INDEX "trails_user_id_index" ON "trails" USING btree ("user_id");

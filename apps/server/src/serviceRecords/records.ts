@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { RuleError } from '@bikeskilog/core/activity';
+import type { ServiceRecordInput, ServiceRecordPatch } from '@bikeskilog/core/api';
+import { oneOf, type Account } from '../account/account';
+import type { Row } from '../account/collections';
+import type { AccountWrite } from '../account/write';
+import { parts } from '../gear/tables';
+import { HttpError, notFound } from '../http/errors';
+import { serviceRecords } from './tables';
+
+type ServiceRow = Row<'serviceRecords'>;
+
+export async function checkPartsOf(account: Account, gearId: string, partIds: string[]): Promise<void> {
+  const found = await account.list(parts, oneOf(parts.id, partIds));
+  if (found.length < new Set(partIds).size) throw notFound('partIds');
+  if (found.some((part) => part.gearId !== gearId)) throw new RuleError('partIds', 'Choose parts of this gear');
+}
+
+function checkOwnWork(record: ServiceRow): void {
+  if (record.source === 'shop') throw new HttpError(403, 'shopRecord', 'A shop’s record cannot be changed');
+}
+
+export async function createServiceRecord(account: AccountWrite, input: ServiceRecordInput): Promise<ServiceRow> {
+  const { id = randomUUID(), ...fields } = input;
+  await account.target('gear', fields.gearId, 'gearId');
+  const earlier = await account.earlier('serviceRecords', id);
+  if (earlier) return earlier;
+  await checkPartsOf(account, fields.gearId, fields.partIds);
+  return (await account.insert('serviceRecords', { ...fields, id, source: 'user', kind: 'service' }))[0];
+}
+
+export async function editServiceRecord(
+  account: AccountWrite,
+  id: string,
+  patch: ServiceRecordPatch,
+): Promise<ServiceRow> {
+  const record = await account.target('serviceRecords', id);
+  checkOwnWork(record);
+  if (patch.partIds) await checkPartsOf(account, record.gearId, patch.partIds);
+  return (await account.update('serviceRecords', id, patch))[0];
+}
+
+export async function deleteServiceRecord(account: AccountWrite, id: string): Promise<void> {
+  checkOwnWork(await account.get(serviceRecords, id));
+  await account.remove('serviceRecords', id);
+}

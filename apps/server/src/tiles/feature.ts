@@ -1,0 +1,6 @@
+import type { Context, Feature } from '../context';
+
+// SLOT
+export function tilesFeature(_context: Context): Feature {
+  return {};
+}

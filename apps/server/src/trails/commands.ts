@@ -1,0 +1,4 @@
+import type { OperatorCommand } from '../operator/command';
+
+// SLOT
+export const trailCommands: OperatorCommand[] = [];
