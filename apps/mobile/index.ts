@@ -1,0 +1,4 @@
+import { deviceServices } from './src/device';
+import { registerApp } from './src/registerApp';
+
+registerApp(deviceServices());

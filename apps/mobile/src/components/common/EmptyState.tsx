@@ -1,0 +1,55 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, type Tone } from '../../constants/theme';
+import { goBack } from '../../lib/navigation';
+import { Button } from './Button';
+import { IconTile, type IconName } from './Icon';
+import { Screen } from './Screen';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+}
+
+/** For nothing to show, or an error. The children are the buttons for the next step. */
+export function EmptyState({ icon, title, message, tone, children }: PropsWithChildren<EmptyStateProps>) {
+  return (
+    <View style={styles.state}>
+      <IconTile name={icon} tone={tone} size={64} />
+      <Text kind="headline" style={styles.centered}>
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="secondary" style={styles.centered}>
+          {message}
+        </Text>
+      ) : null}
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+/** The screen for a record that has been deleted, perhaps on another phone. `what` is a noun such as "activity". */
+export function MissingScreen({ what }: { what: string }) {
+  return (
+    <Screen title="Not found">
+      <EmptyState
+        icon="map-marker-question-outline"
+        tone="secondary"
+        title={`This ${what} is not here`}
+        message="It may have been deleted."
+      >
+        <Button label="Go back" kind="secondary" onPress={goBack} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.lg },
+  centered: { textAlign: 'center', maxWidth: 300 },
+  actions: { width: '100%', maxWidth: 260, gap: space.sm, marginTop: space.sm },
+});

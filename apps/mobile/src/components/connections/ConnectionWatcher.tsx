@@ -1,0 +1,4 @@
+// SLOT
+export function ConnectionWatcher() {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { Gear } from '@bikeskilog/core/api';
+
+// SLOT
+export function SuspensionTab(_props: { gear: Gear }) {
+  return null;
+}

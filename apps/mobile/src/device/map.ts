@@ -1,0 +1,7 @@
+import type { BaseServices } from '../lib/services/base';
+import type { MapServices } from '../lib/services/map';
+
+// SLOT
+export function mapServices(_base: BaseServices): MapServices {
+  return {};
+}

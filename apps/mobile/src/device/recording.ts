@@ -1,0 +1,7 @@
+import type { BaseServices } from '../lib/services/base';
+import type { RecordingServices } from '../lib/services/recording';
+
+// SLOT
+export function recordingServices(_base: BaseServices): RecordingServices {
+  return {};
+}

@@ -1,0 +1,16 @@
+import type * as Sharing from 'expo-sharing';
+import type { BaseServices } from '../lib/services/base';
+import type { FileSystemModule } from './files';
+
+/** Files go through the cache folder, which the system empties when it needs the space. */
+export function createShare(
+  { File, Paths }: FileSystemModule,
+  sharing: Pick<typeof Sharing, 'shareAsync'>,
+): BaseServices['share'] {
+  return async ({ name, mimeType, content }) => {
+    const file = new File(Paths.cache, 'exports', name);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(content);
+    await sharing.shareAsync(file.uri, { mimeType, dialogTitle: name });
+  };
+}
