@@ -1,0 +1,6 @@
+import { remembered } from '../standIns';
+
+/** Playing a ride fast moves the app's clock ahead of the real one. */
+export const clockShiftMs = remembered('clockShiftMs', 0);
+
+export const devClock = { now: () => Date.now() + clockShiftMs.get() };

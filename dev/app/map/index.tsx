@@ -1,0 +1,8 @@
+import type { BaseServices } from '@bikeskilog/mobile/src/lib/services/base';
+import type { MapServices } from '@bikeskilog/mobile/src/lib/services/map';
+import type { StandIns } from '../standIns';
+
+// SLOT
+export function mapStandIns(_base: BaseServices): StandIns<MapServices> {
+  return { services: {} };
+}

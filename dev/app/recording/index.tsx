@@ -1,0 +1,8 @@
+import type { BaseServices } from '@bikeskilog/mobile/src/lib/services/base';
+import type { RecordingServices } from '@bikeskilog/mobile/src/lib/services/recording';
+import type { StandIns } from '../standIns';
+
+// SLOT
+export function recordingStandIns(_base: BaseServices): StandIns<RecordingServices> {
+  return { services: {} };
+}

@@ -1,0 +1,8 @@
+import type { BaseServices } from '@bikeskilog/mobile/src/lib/services/base';
+import type { WearServices } from '@bikeskilog/mobile/src/lib/services/wear';
+import type { StandIns } from '../standIns';
+
+// SLOT
+export function wearStandIns(_base: BaseServices): StandIns<WearServices> {
+  return { services: {} };
+}

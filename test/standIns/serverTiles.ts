@@ -1,0 +1,7 @@
+import type { TileSource } from '@bikeskilog/core/tiles';
+import type { ServerServices } from '@bikeskilog/server/context';
+
+// SLOT
+export async function standInTiles(_services: Pick<ServerServices, 'settings' | 'log'>): Promise<TileSource | null> {
+  return null;
+}
