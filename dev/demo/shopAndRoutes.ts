@@ -3,7 +3,7 @@ import type { TrackPoint } from '@bikeskilog/core/track';
 import type { Rider } from '../../test/support/rider';
 import type { StandInServer } from '../../test/support/standInServer';
 
-export interface DemoScene {
+export interface DemoFixture {
   rider: Rider;
   /** The demo rider's full-suspension bike. */
   bike: GearReply;
@@ -12,4 +12,4 @@ export interface DemoScene {
 }
 
 // SLOT
-export async function seedShopAndRoutes(_server: StandInServer, _scene: DemoScene): Promise<void> {}
+export async function seedShopAndRoutes(_server: StandInServer, _scene: DemoFixture): Promise<void> {}

@@ -2,6 +2,8 @@ import type { TileSource } from '@bikeskilog/core/tiles';
 import type { ServerServices } from '@bikeskilog/server/context';
 
 // SLOT
-export async function standInTiles(_services: Pick<ServerServices, 'settings' | 'log'>): Promise<TileSource | null> {
+export async function openStandInTiles(
+  _services: Pick<ServerServices, 'settings' | 'log'>,
+): Promise<TileSource | null> {
   return null;
 }

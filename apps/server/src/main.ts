@@ -1,4 +1,4 @@
-import { configuredProviders } from './connections/configure';
+import { createConfiguredProviders } from './connections/configure';
 import { createLogger } from './log';
 import { createSmtpMailer, smtpSettings } from './mail/smtp';
 import { startServer } from './server';
@@ -10,7 +10,7 @@ try {
   const log = createLogger(settings.LOG_LEVEL);
   const server = await startServer({
     settings,
-    providers: configuredProviders(process.env),
+    providers: createConfiguredProviders(process.env),
     log,
     mailer: createSmtpMailer(settings),
     tiles: await openMapArchives({ settings, log }),

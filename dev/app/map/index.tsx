@@ -3,6 +3,6 @@ import type { MapServices } from '@bikeskilog/mobile/src/lib/services/map';
 import type { StandIns } from '../standIns';
 
 // SLOT
-export function mapStandIns(_base: BaseServices): StandIns<MapServices> {
+export function createMapStandIns(_base: BaseServices): StandIns<MapServices> {
   return { services: {} };
 }

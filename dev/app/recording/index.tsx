@@ -3,6 +3,6 @@ import type { RecordingServices } from '@bikeskilog/mobile/src/lib/services/reco
 import type { StandIns } from '../standIns';
 
 // SLOT
-export function recordingStandIns(_base: BaseServices): StandIns<RecordingServices> {
+export function createRecordingStandIns(_base: BaseServices): StandIns<RecordingServices> {
   return { services: {} };
 }

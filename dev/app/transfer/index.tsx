@@ -3,6 +3,6 @@ import type { TransferServices } from '@bikeskilog/mobile/src/lib/services/trans
 import type { StandIns } from '../standIns';
 
 // SLOT
-export function transferStandIns(_base: BaseServices): StandIns<TransferServices> {
+export function createTransferStandIns(_base: BaseServices): StandIns<TransferServices> {
   return { services: {} };
 }

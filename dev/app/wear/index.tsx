@@ -3,6 +3,6 @@ import type { WearServices } from '@bikeskilog/mobile/src/lib/services/wear';
 import type { StandIns } from '../standIns';
 
 // SLOT
-export function wearStandIns(_base: BaseServices): StandIns<WearServices> {
+export function createWearStandIns(_base: BaseServices): StandIns<WearServices> {
   return { services: {} };
 }

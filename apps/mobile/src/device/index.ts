@@ -1,17 +1,17 @@
 import type { AppServices } from '../lib/services';
 import { baseServices } from './base';
-import { mapServices } from './map';
-import { recordingServices } from './recording';
-import { transferServices } from './transfer';
-import { wearServices } from './wear';
+import { createMapServices } from './map';
+import { createRecordingServices } from './recording';
+import { createTransferServices } from './transfer';
+import { createWearServices } from './wear';
 
 export function deviceServices(): AppServices {
   const base = baseServices();
   return {
     ...base,
-    ...recordingServices(base),
-    ...mapServices(base),
-    ...wearServices(base),
-    ...transferServices(base),
+    ...createRecordingServices(base),
+    ...createMapServices(base),
+    ...createWearServices(base),
+    ...createTransferServices(base),
   };
 }

@@ -2,6 +2,6 @@ import type { BaseServices } from '../lib/services/base';
 import type { MapServices } from '../lib/services/map';
 
 // SLOT
-export function mapServices(_base: BaseServices): MapServices {
+export function createMapServices(_base: BaseServices): MapServices {
   return {};
 }

@@ -2,6 +2,6 @@ import type { BaseServices } from '../lib/services/base';
 import type { RecordingServices } from '../lib/services/recording';
 
 // SLOT
-export function recordingServices(_base: BaseServices): RecordingServices {
+export function createRecordingServices(_base: BaseServices): RecordingServices {
   return {};
 }

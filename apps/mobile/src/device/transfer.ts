@@ -2,6 +2,6 @@ import type { BaseServices } from '../lib/services/base';
 import type { TransferServices } from '../lib/services/transfer';
 
 // SLOT
-export function transferServices(_base: BaseServices): TransferServices {
+export function createTransferServices(_base: BaseServices): TransferServices {
   return {};
 }

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Row } from '../account/collections';
 import type { AccountWrite } from '../account/write';
-import { timeActivity } from '../trails/efforts';
+import { storeTrailEfforts } from '../trails/efforts';
 import { trailEfforts } from '../trails/tables';
 import { measuredColumns, measureTrack } from './measure';
 import { activityCopies, tracks } from './tables';
@@ -31,6 +31,6 @@ export async function rebuildActivity(account: AccountWrite, activity: Row<'acti
   const columns = { source, externalId, ...described, ...measuredColumns(trackRef, track, totals) };
   const [rebuilt] = await account.update('activities', activity.id, columns);
   await account.remove('trailEfforts', eq(trailEfforts.activityId, activity.id));
-  if (track) await timeActivity(account, rebuilt, track);
+  if (track) await storeTrailEfforts(account, rebuilt, track);
   return rebuilt;
 }

@@ -7,7 +7,7 @@ import type { AccountWrite } from '../account/write';
 import { chosenGearType } from '../gear/lookup';
 import { gear } from '../gear/tables';
 import { notFound } from '../http/errors';
-import { timeActivity } from '../trails/efforts';
+import { storeTrailEfforts } from '../trails/efforts';
 import { measuredColumns, type MeasuredTrack } from './measure';
 import { endOf, findOverlap } from './overlap';
 import { rebuildActivity } from './rebuild';
@@ -67,7 +67,7 @@ export async function storeActivity(account: AccountWrite, arrival: Arrival): Pr
     duplicateOf: overlap?.activity.id ?? null,
   });
   await keepCopy(id);
-  if (track) await timeActivity(account, activity, track);
+  if (track) await storeTrailEfforts(account, activity, track);
   return { outcome: 'created', activity };
 }
 

@@ -1,6 +1,6 @@
 import type { ActivityProvider } from '@bikeskilog/providers';
 
 // SLOT
-export function configuredProviders(_env: NodeJS.ProcessEnv): ActivityProvider[] {
+export function createConfiguredProviders(_env: NodeJS.ProcessEnv): ActivityProvider[] {
   return [];
 }

@@ -3,7 +3,7 @@ import type { Context, Feature } from '../context';
 import { reading } from '../http/handlers';
 import { connections } from './tables';
 
-export function connectionsFeature({ db }: Context): Feature {
+export function createConnectionsFeature({ db }: Context): Feature {
   const list = reading(db, (account) => account.list(connections));
   return { routes: Router().get('/connections', list) };
 }

@@ -1,6 +1,6 @@
 import type { Context, Feature } from '../context';
 
 // SLOT
-export function exportsFeature(_context: Context): Feature {
+export function createExportsFeature(_context: Context): Feature {
   return {};
 }

@@ -1,6 +1,6 @@
 import type { Context, Feature } from '../context';
 
 // SLOT
-export function importsFeature(_context: Context): Feature {
+export function createImportsFeature(_context: Context): Feature {
   return {};
 }

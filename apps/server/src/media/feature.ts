@@ -1,6 +1,6 @@
 import type { Context, Feature } from '../context';
 
 // SLOT
-export function mediaFeature(_context: Context): Feature {
+export function createMediaFeature(_context: Context): Feature {
   return {};
 }

@@ -3,7 +3,7 @@ import type { Context, Feature } from '../context';
 import { reading } from '../http/handlers';
 import { suspensionSetups } from './tables';
 
-export function suspensionFeature({ db }: Context): Feature {
+export function createSuspensionFeature({ db }: Context): Feature {
   const list = reading(db, (account) => account.list(suspensionSetups));
   return { routes: Router().get('/suspension', list) };
 }

@@ -1,6 +1,6 @@
 import type { Context, Feature } from '../context';
 
 // SLOT
-export function tilesFeature(_context: Context): Feature {
+export function createTilesFeature(_context: Context): Feature {
   return {};
 }

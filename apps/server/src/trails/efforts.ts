@@ -3,7 +3,7 @@ import type { AccountWrite } from '../account/write';
 import type { MeasuredTrack } from '../activities/measure';
 
 // SLOT
-export async function timeActivity(
+export async function storeTrailEfforts(
   _account: AccountWrite,
   _activity: Row<'activities'>,
   _track: MeasuredTrack,

@@ -1,6 +1,6 @@
 import type { Context, Feature } from '../context';
 
 // SLOT
-export function webFeature(_context: Context): Feature {
+export function createWebFeature(_context: Context): Feature {
   return {};
 }

@@ -1,6 +1,6 @@
 import type { WearActivity } from '@bikeskilog/core/wear';
 
 // SLOT
-export function WearPreview(_props: { gearId: string | null; outing: WearActivity }) {
+export function WearPreview(_props: { gearId: string | null; activity: WearActivity }) {
   return null;
 }

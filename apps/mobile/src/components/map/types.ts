@@ -3,7 +3,7 @@ import type { LatLon } from '@bikeskilog/core/geo';
 import type { Observable } from '../../lib/observable';
 
 /** From one index of the line to another, both included. */
-export interface Stretch {
+export interface IndexRange {
   startIdx: number;
   endIdx: number;
 }
@@ -18,9 +18,9 @@ export interface TrackMapProps {
   /** Indexes of the points that follow a pause. No line leads to them. */
   breaks?: readonly number[];
   /** Lifts and shuttles, drawn grey and dashed. */
-  uplifts?: readonly Stretch[];
+  uplifts?: readonly IndexRange[];
   /** A stretch to bring forward and into view. */
-  highlight?: Stretch | null;
+  highlight?: IndexRange | null;
   /** A recording in progress: the map follows this position, which is null before the first fix. */
   live?: { position: LatLon | null };
   /** The marker's place as a fractional index, or null for none. It moves without rendering the map again. */
