@@ -1,4 +1,5 @@
-import { doublePrecision, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { doublePrecision, index, json, pgTable, text } from 'drizzle-orm/pg-core';
+import type { Route } from '@bikeskilog/core/api';
 import { ownedColumns } from '../account/tables';
 import { instant } from '../db/columns';
 
@@ -8,6 +9,7 @@ export const routes = pgTable(
     ...ownedColumns(),
     name: text().notNull(),
     polyline: text().notNull(),
+    elevations: json().$type<Route['elevations']>(),
     distanceM: doublePrecision().notNull(),
     climbM: doublePrecision(),
     updatedAt: instant().notNull(),

@@ -4,6 +4,8 @@ export const routeRecord = z.object({
   id: z.string(),
   name: z.string(),
   polyline: z.string(),
+  /** Meters, one entry per point of `polyline`. Null when no point has an elevation. */
+  elevations: z.array(z.number().nullable()).nullable(),
   distanceM: z.number(),
   /** Null when the points have no elevations. */
   climbM: z.number().nullable(),

@@ -132,6 +132,7 @@ CREATE TABLE "routes" (
 	"user_id" text NOT NULL,
 	"name" text NOT NULL,
 	"polyline" text NOT NULL,
+	"elevations" json,
 	"distance_m" double precision NOT NULL,
 	"climb_m" double precision,
 	"updated_at" timestamp with time zone NOT NULL
