@@ -1,5 +1,5 @@
 import type { GearReply } from '@bikeskilog/core/api';
-import { gearWear } from '@bikeskilog/core/wear';
+import { computeGearWear } from '@bikeskilog/core/wear';
 import { oneOf, type Account } from '../account/account';
 import type { Row } from '../account/collections';
 import { activities } from '../activities/tables';
@@ -19,7 +19,7 @@ export async function describeGear(account: Account, items: Row<'gear'>[]): Prom
 
   return items.map((item) => {
     const own = (row: { gearId: string | null }) => row.gearId === item.id;
-    const wear = gearWear(item, fitted.filter(own), outings.filter(own), services.filter(own));
+    const wear = computeGearWear(item, fitted.filter(own), outings.filter(own), services.filter(own));
     return {
       ...item,
       totalHours: wear.totalHours,

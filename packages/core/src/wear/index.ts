@@ -1,2 +1,6 @@
+export * from './attention';
+export * from './factors';
+export * from './groupByGearId';
+export * from './ledger';
 export * from './parts';
 export * from './wear';

@@ -1,6 +1,1 @@
-import { Screen } from '../../../src/components/common';
-
-// SLOT
-export default function Quiver() {
-  return <Screen title="Quiver" tab />;
-}
+export { QuiverScreen as default } from '../../../src/components/quiver/QuiverScreen';
