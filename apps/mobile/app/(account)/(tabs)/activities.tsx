@@ -1,6 +1,1 @@
-import { Screen } from '../../../src/components/common';
-
-// SLOT
-export default function Activities() {
-  return <Screen title="Activities" tab />;
-}
+export { ActivitiesScreen as default } from '../../../src/components/activity/list/ActivitiesScreen';

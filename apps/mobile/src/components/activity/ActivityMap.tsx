@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import type { Track, TrackAnalysis } from '@bikeskilog/core/track';
+import { isUplift } from '../../lib/activity/segments';
+import { clamp } from '../../lib/replay/timeline';
+import { TrackMap } from '../map/TrackMap';
+import type { IndexRange, TrackMapProps } from '../map/types';
+
+interface ActivityMapProps extends Omit<TrackMapProps, 'points' | 'count' | 'breaks' | 'uplifts' | 'live'> {
+  track: Track;
+  analysis: TrackAnalysis;
+}
+
+const shiftRange = ({ startIdx, endIdx }: IndexRange, offset: number): IndexRange => ({
+  startIdx: startIdx + offset,
+  endIdx: endIdx + offset,
+});
+
+/** Maps the part of `track` that the trim keeps. All indexes in the props refer to the untrimmed track. */
+export function ActivityMap({ track, analysis, highlight, cursor, onPickPoint, ...mapProps }: ActivityMapProps) {
+  const { firstIdx, lastIdx, segments } = analysis;
+
+  const points = useMemo(() => track.points.slice(firstIdx, lastIdx + 1), [track, firstIdx, lastIdx]);
+  const breaks = useMemo(
+    () => track.pauses.filter((index) => index > firstIdx && index <= lastIdx).map((index) => index - firstIdx),
+    [track, firstIdx, lastIdx],
+  );
+  const uplifts = useMemo(
+    () => segments.filter(isUplift).map((segment) => shiftRange(segment, -firstIdx)),
+    [segments, firstIdx],
+  );
+  const shiftedHighlight = useMemo(() => highlight && shiftRange(highlight, -firstIdx), [highlight, firstIdx]);
+  const shiftedCursor = useMemo(
+    () =>
+      cursor && {
+        subscribe: cursor.subscribe,
+        get() {
+          const index = cursor.get();
+          return index === null ? null : clamp(index, firstIdx, lastIdx) - firstIdx;
+        },
+      },
+    [cursor, firstIdx, lastIdx],
+  );
+
+  return (
+    <TrackMap
+      {...mapProps}
+      points={points}
+      breaks={breaks}
+      uplifts={uplifts}
+      highlight={shiftedHighlight}
+      cursor={shiftedCursor}
+      onPickPoint={onPickPoint && ((index) => onPickPoint(index + firstIdx))}
+    />
+  );
+}
