@@ -1,4 +1,26 @@
+import { readFile } from 'node:fs/promises';
 import type { OperatorCommand } from '../operator/command';
+import { parseTrailGeoJson, type SharedTrailInput } from './geojson';
+import { loadSharedTrails } from './sharedTrails';
 
-// SLOT
-export const trailCommands: OperatorCommand[] = [];
+async function readTrailFile(args: string[]): Promise<SharedTrailInput[]> {
+  if (args.length !== 1) throw new Error(`Expected 1 argument, the path of a GeoJSON file, got ${args.length}`);
+  const [path] = args;
+  try {
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(path));
+    return parseTrailGeoJson(JSON.parse(text));
+  } catch (cause) {
+    throw new Error(`Cannot read ${path} as GeoJSON. No trail was changed.\n${(cause as Error).message}`, { cause });
+  }
+}
+
+export const trailCommands: OperatorCommand[] = [
+  {
+    name: 'load-trails',
+    usage: 'FILE  Adds or updates shared trails from GeoJSON: named lines that run from start to finish',
+    async run(db, args) {
+      const { addedCount, updatedCount, unchangedCount } = await loadSharedTrails(db, await readTrailFile(args));
+      return `Shared trails: ${addedCount} added, ${updatedCount} updated, ${unchangedCount} unchanged`;
+    },
+  },
+];

@@ -1,6 +1,1 @@
-import { Screen } from '../../../src/components/common';
-
-// SLOT
-export default function Stats() {
-  return <Screen title="Stats" tab />;
-}
+export { StatsScreen as default } from '../../../src/components/stats/StatsScreen';

@@ -186,6 +186,12 @@ CREATE TABLE "suspension_setups" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ride_bounds" (
+	"activity_id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"bounds" "box" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "trail_efforts" (
 	"id" text PRIMARY KEY NOT NULL,
 	"user_id" text NOT NULL,
@@ -201,7 +207,10 @@ CREATE TABLE "trails" (
 	"name" text NOT NULL,
 	"polyline" text NOT NULL,
 	"length_m" double precision NOT NULL,
-	"shared" boolean NOT NULL
+	"shared" boolean NOT NULL,
+	"feature_id" text,
+	"start_point" "point" NOT NULL,
+	"end_point" "point" NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -224,6 +233,8 @@ ALTER TABLE "shop_links" ADD CONSTRAINT "shop_links_user_id_users_id_fk" FOREIGN
 ALTER TABLE "shop_links" ADD CONSTRAINT "shop_links_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspension_setups" ADD CONSTRAINT "suspension_setups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspension_setups" ADD CONSTRAINT "suspension_setups_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ride_bounds" ADD CONSTRAINT "ride_bounds_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ride_bounds" ADD CONSTRAINT "ride_bounds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trail_efforts" ADD CONSTRAINT "trail_efforts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trail_efforts" ADD CONSTRAINT "trail_efforts_trail_id_trails_id_fk" FOREIGN KEY ("trail_id") REFERENCES "public"."trails"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trail_efforts" ADD CONSTRAINT "trail_efforts_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -249,7 +260,10 @@ CREATE INDEX "shop_links_user_id_index" ON "shop_links" USING btree ("user_id");
 CREATE INDEX "shop_links_gear_id_index" ON "shop_links" USING btree ("gear_id");--> statement-breakpoint
 CREATE INDEX "suspension_setups_user_id_index" ON "suspension_setups" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "suspension_setups_gear_id_index" ON "suspension_setups" USING btree ("gear_id");--> statement-breakpoint
+CREATE INDEX "ride_bounds_user_id_index" ON "ride_bounds" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "ride_bounds_bounds_index" ON "ride_bounds" USING gist ("bounds");--> statement-breakpoint
 CREATE INDEX "trail_efforts_user_id_index" ON "trail_efforts" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "trail_efforts_trail_id_index" ON "trail_efforts" USING btree ("trail_id");--> statement-breakpoint
+CREATE INDEX "trail_efforts_trail_id_user_id_index" ON "trail_efforts" USING btree ("trail_id","user_id");--> statement-breakpoint
 CREATE INDEX "trail_efforts_activity_id_index" ON "trail_efforts" USING btree ("activity_id");--> statement-breakpoint
-CREATE INDEX "trails_user_id_index" ON "trails" USING btree ("user_id");
+CREATE INDEX "trails_user_id_index" ON "trails" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "trails_start_point_index" ON "trails" USING gist ("start_point");

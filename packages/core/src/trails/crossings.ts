@@ -1,0 +1,59 @@
+import type { LatLon } from '../geo';
+import type { TrackPoint } from '../track';
+import { MATCH_RADIUS_M } from './geometry';
+import type { IndexRange, StepIndex } from './stepIndex';
+
+/** A visit to a trail's endpoint lasts until the track leaves this radius, so jitter cannot split it in two. */
+export const VISIT_RADIUS_M = 40;
+/** Approaching an endpoint more slowly than this is waiting. Pushing a bike is about twice as fast. */
+const MIN_APPROACH_MPS = 0.3;
+
+export interface IndexedTrack {
+  points: readonly TrackPoint[];
+  /** The distance along the track at each point. */
+  distances: Float64Array;
+  index: StepIndex;
+}
+
+/** The moment at which a track passes an endpoint of a trail. */
+export interface Crossing {
+  stepIdx: number;
+  /** Seconds since 1970, interpolated within the step. */
+  timeSec: number;
+  /** The distance along the track. */
+  trackM: number;
+  /** The distance from the endpoint. */
+  offsetM: number;
+}
+
+/**
+ * Returns one crossing for each visit to `position`: the closest approach, with waiting left outside the trail. So
+ * the start is crossed when the rider last leaves it, and the end when the rider first reaches it.
+ */
+export function findCrossings(
+  { points, distances, index }: IndexedTrack,
+  range: IndexRange,
+  position: LatLon,
+  endpoint: 'start' | 'end',
+): Crossing[] {
+  const timeWeight = endpoint === 'start' ? -MIN_APPROACH_MPS : MIN_APPROACH_MPS;
+  const getCost = ({ offsetM, timeSec }: Crossing) => offsetM + timeWeight * timeSec;
+
+  const bestByVisit = new Map<number, Crossing>();
+  let visitNumber = 0;
+  let previousStepIdx = -Infinity;
+  for (const { stepIdx, fraction, offsetM } of index.findSteps(position, VISIT_RADIUS_M, range)) {
+    if (stepIdx > previousStepIdx + 1) visitNumber++;
+    previousStepIdx = stepIdx;
+    if (offsetM > MATCH_RADIUS_M) continue;
+    const crossing = {
+      stepIdx,
+      timeSec: points[stepIdx].t + fraction * (points[stepIdx + 1].t - points[stepIdx].t),
+      trackM: distances[stepIdx] + fraction * (distances[stepIdx + 1] - distances[stepIdx]),
+      offsetM,
+    };
+    const best = bestByVisit.get(visitNumber);
+    if (!best || getCost(crossing) < getCost(best)) bestByVisit.set(visitNumber, crossing);
+  }
+  return [...bestByVisit.values()];
+}

@@ -1,0 +1,99 @@
+import { distanceM, type LatLon } from '../geo';
+import type { Segment, Track } from '../track';
+import { measureCoverage } from './coverage';
+import { findCrossings, VISIT_RADIUS_M, type Crossing, type IndexedTrack } from './crossings';
+import { accumulateDistances, isRiddenSegment, MATCH_RADIUS_M, measureLine, sampleLine } from './geometry';
+import { createStepIndex, type IndexRange } from './stepIndex';
+
+const MIN_COVERAGE = 0.9;
+const SAMPLE_SPACING_M = 5;
+const MAX_SAMPLE_COUNT = 500;
+/** A longer gap between two fixes is a pause. */
+const MAX_GAP_SEC = 15 * 60;
+/** Sparse fixes cut corners, but a traversal is never shorter than this fraction of its trail. */
+const MIN_LENGTH_RATIO = 0.25;
+/** Switchbacks can pass the end of a trail several times before reaching it. */
+const MAX_ENDS_PER_START = 4;
+/** A longer candidate wins only if at least this fraction of its extra distance follows the trail. */
+const EXTRA_DISTANCE_WEIGHT = 0.25;
+
+/** One lap of a trail, in seconds since 1970. */
+export interface Traversal {
+  startSec: number;
+  endSec: number;
+}
+
+/** `costM` ranks the candidates for the same lap. Lower is better. */
+type Candidate = Traversal & { costM: number };
+
+/** Splits the ridden part of `track` at every pause, lift and shuttle. */
+function findRiddenRanges({ points, pauses }: Track, segments: readonly Segment[]): IndexRange[] {
+  const resumeIndexes = new Set(pauses);
+  const ranges: IndexRange[] = [];
+  for (const { startIdx, endIdx } of segments.filter(isRiddenSegment)) {
+    for (let index = startIdx + 1; index <= endIdx; index++) {
+      if (resumeIndexes.has(index) || points[index].t - points[index - 1].t > MAX_GAP_SEC) continue;
+      const lastRange = ranges.at(-1);
+      if (lastRange?.endIdx === index - 1) lastRange.endIdx = index;
+      else ranges.push({ startIdx: index - 1, endIdx: index });
+    }
+  }
+  return ranges;
+}
+
+function findCandidates(track: IndexedTrack, range: IndexRange, line: readonly LatLon[]): Candidate[] {
+  const starts = findCrossings(track, range, line[0], 'start');
+  const ends = findCrossings(track, range, line[line.length - 1], 'end');
+  if (starts.length === 0 || ends.length === 0) return [];
+
+  const lengthM = measureLine(line);
+  const samples = sampleLine(line, Math.min(MAX_SAMPLE_COUNT, Math.ceil(lengthM / SAMPLE_SPACING_M)));
+  // A loop or a switchback passes its own start again. Beyond that distance, with a margin, a crossing is a restart.
+  const lastSampleNearStart = samples.findLastIndex((sample) => distanceM(sample, line[0]) <= 2 * MATCH_RADIUS_M);
+  const restartAfterM = (1.5 * lengthM * (lastSampleNearStart + 1)) / samples.length;
+  const hasRestart = (start: Crossing, end: Crossing) =>
+    starts.some(({ trackM }) => trackM > start.trackM + restartAfterM && trackM < end.trackM - 2 * VISIT_RADIUS_M);
+
+  const candidates: Candidate[] = [];
+  for (const start of starts) {
+    const laterEnds = ends.filter(({ trackM }) => trackM - start.trackM >= MIN_LENGTH_RATIO * lengthM);
+    for (const end of laterEnds.slice(0, MAX_ENDS_PER_START)) {
+      if (hasRestart(start, end)) break;
+      const coverage = measureCoverage(track.index, { startIdx: start.stepIdx, endIdx: end.stepIdx + 1 }, samples);
+      if (coverage < MIN_COVERAGE) continue;
+      const missedM = (1 - coverage) * lengthM + start.offsetM + end.offsetM;
+      const costM = missedM + EXTRA_DISTANCE_WEIGHT * (end.trackM - start.trackM);
+      candidates.push({ startSec: start.timeSec, endSec: end.timeSec, costM });
+    }
+  }
+  return candidates;
+}
+
+/** Consecutive laps of a loop can overlap by a few seconds, so only a large overlap means the same lap. */
+function isSameLap(a: Traversal, b: Traversal): boolean {
+  const overlapSec = Math.min(a.endSec, b.endSec) - Math.max(a.startSec, b.startSec);
+  return overlapSec > Math.min(a.endSec - a.startSec, b.endSec - b.startSec) / 2;
+}
+
+function selectBestPerLap(candidates: Candidate[]): Traversal[] {
+  const laps: Traversal[] = [];
+  for (const { costM: _costM, ...candidate } of candidates.sort((a, b) => a.costM - b.costM)) {
+    if (!laps.some((lap) => isSameLap(lap, candidate))) laps.push(candidate);
+  }
+  return laps.sort((a, b) => a.startSec - b.startSec);
+}
+
+/**
+ * Indexes `track` once and returns a function that finds its traversals of a trail's `line`, in time order. A
+ * traversal enters at the start, exits at the end, and passes within 25 m of at least 90% of the line in between.
+ */
+export function createTrailMatcher(
+  track: Track,
+  segments: readonly Segment[],
+): (line: readonly LatLon[]) => Traversal[] {
+  const ranges = findRiddenRanges(track, segments);
+  if (ranges.length === 0) return () => [];
+  const { points } = track;
+  const indexedTrack = { points, distances: accumulateDistances(points), index: createStepIndex(points) };
+  return (line) => ranges.flatMap((range) => selectBestPerLap(findCandidates(indexedTrack, range, line)));
+}
