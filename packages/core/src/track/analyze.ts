@@ -1,38 +1,64 @@
-import { completeTotals } from '../api';
-import { distanceM } from '../geo';
-import type { AnalysisOptions, Track, TrackAnalysis } from './types';
+import type { ActivityTotals } from '../api';
+import { getChange, type IndexRange } from './columns';
+import { getDeviceScale, UNIT_SCALE } from './deviceTotals';
+import { createMeasurement, getMeasuredTotals } from './measure';
+import { createProfile } from './profile';
+import { findSegments } from './segments';
+import { findTimeRange, sliceTrack } from './trim';
+import type { AnalysisOptions, Segment, SegmentKind, Track, TrackAnalysis, TrackProfile } from './types';
 
-const MOVING_MPS = 0.4;
+function findMaximum(column: Float64Array, { startIdx, endIdx }: IndexRange): number {
+  let maximum = column[startIdx];
+  for (let i = startIdx + 1; i <= endIdx; i++) if (column[i] > maximum) maximum = column[i];
+  return maximum;
+}
 
-export function analyzeTrack({ points, pauses }: Track, { trim }: AnalysisOptions): TrackAnalysis {
-  const firstIdx = trim ? points.findIndex(({ t }) => t * 1000 >= Date.parse(trim.startAt)) : 0;
-  const lastIdx = trim ? points.findLastIndex(({ t }) => t * 1000 <= Date.parse(trim.endAt)) : points.length - 1;
-  const column = () => new Float64Array(points.length);
-  const eleM = points.some(({ ele }) => ele !== null) ? Float64Array.from(points, ({ ele }) => ele ?? 0) : null;
-  const profile = { distanceM: column(), movingSec: column(), climbM: column(), speedMps: column(), eleM };
-  const paused = new Set(pauses);
-  for (let i = firstIdx + 1; i <= lastIdx; i++) {
-    const stepM = distanceM(points[i - 1], points[i]);
-    const stepSec = points[i].t - points[i - 1].t;
-    const moving = !paused.has(i) && stepM / stepSec >= MOVING_MPS;
-    profile.distanceM[i] = profile.distanceM[i - 1] + (moving ? stepM : 0);
-    profile.movingSec[i] = profile.movingSec[i - 1] + (moving ? stepSec : 0);
-    profile.climbM[i] = profile.climbM[i - 1] + (moving && eleM ? Math.max(0, eleM[i] - eleM[i - 1]) : 0);
-    profile.speedMps[i] = moving ? stepM / stepSec : 0;
-  }
+function getPedaledTotals(
+  profile: TrackProfile,
+  segments: Segment[],
+): Pick<ActivityTotals, 'pedaledSec' | 'pedaledClimbM' | 'uplift'> {
+  const sumOverKind = (column: Float64Array, kind: SegmentKind) =>
+    segments.reduce((sum, segment) => sum + (segment.kind === kind ? getChange(column, segment) : 0), 0);
+  const subtractUplifts = (column: Float64Array) =>
+    Math.max(0, column[column.length - 1] - sumOverKind(column, 'lift') - sumOverKind(column, 'shuttle'));
+  const liftSec = sumOverKind(profile.movingSec, 'lift');
+  const shuttleSec = sumOverKind(profile.movingSec, 'shuttle');
+  const mainUplift = shuttleSec > liftSec ? 'shuttle' : 'lift';
   return {
-    totals: completeTotals({
+    pedaledSec: subtractUplifts(profile.movingSec),
+    pedaledClimbM: Math.round(subtractUplifts(profile.climbM)),
+    uplift: liftSec + shuttleSec > 0 ? mainUplift : null,
+  };
+}
+
+/** Computes totals, segments and the per-point profile. A `trim` that keeps fewer than 2 points is ignored. */
+export function analyzeTrack(track: Track, { sport, flips = [], trim }: AnalysisOptions): TrackAnalysis {
+  const { points } = track;
+  const trimRange = trim ? findTimeRange(points, trim) : null;
+  const keptRange = trimRange ?? { startIdx: 0, endIdx: points.length - 1 };
+  const { startIdx: firstIdx, endIdx: lastIdx } = keptRange;
+
+  const kept = createMeasurement(trimRange ? sliceTrack(track, trimRange) : track, sport);
+  const scale = track.deviceTotals ? getDeviceScale(trimRange ? createMeasurement(track, sport) : kept) : UNIT_SCALE;
+  const profile = createProfile(points, kept, firstIdx, scale);
+  const segments = findSegments(kept, flips).map(({ startIdx, endIdx, kind }) => ({
+    startIdx: firstIdx + startIdx,
+    endIdx: firstIdx + endIdx,
+    kind,
+  }));
+
+  return {
+    totals: {
       startAt: new Date(points[firstIdx].t * 1000).toISOString(),
       elapsedSec: points[lastIdx].t - points[firstIdx].t,
-      movingSec: profile.movingSec[lastIdx],
-      distanceM: profile.distanceM[lastIdx],
-      climbM: profile.climbM[lastIdx],
-    }),
-    segments: [{ startIdx: firstIdx, endIdx: lastIdx, kind: 'pedaled' }],
+      ...getMeasuredTotals(kept, scale),
+      ...getPedaledTotals(profile, segments),
+    },
+    segments,
     firstIdx,
     lastIdx,
     profile,
-    highPointM: eleM && eleM.reduce((a, b) => Math.max(a, b)),
-    topSpeedMps: profile.speedMps.reduce((a, b) => Math.max(a, b)),
+    highPointM: profile.eleM && findMaximum(profile.eleM, keptRange),
+    topSpeedMps: findMaximum(profile.speedMps, keptRange),
   };
 }
