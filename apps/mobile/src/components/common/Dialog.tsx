@@ -1,7 +1,8 @@
 import { createContext, use, useMemo, useState, type PropsWithChildren } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, scrim, space } from '../../constants/theme';
 import { Button, type ButtonKind } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface Question<T> {
@@ -25,6 +26,7 @@ export const useDialog = (): Dialogs => use(DialogContext)!;
 
 export function DialogProvider({ children }: PropsWithChildren) {
   const [waiting, setWaiting] = useState<OpenQuestion[]>([]);
+  const [selection, setSelection] = useState<{ value: unknown } | null>(null);
   const dialogs = useMemo((): Dialogs => {
     const ask: Dialogs['ask'] = (question) =>
       new Promise((resolve) => setWaiting((all) => [...all, { ...question, resolve }]));
@@ -39,8 +41,11 @@ export function DialogProvider({ children }: PropsWithChildren) {
   }, []);
 
   const question = waiting.at(0);
-  function answer(value: unknown) {
-    question?.resolve(value);
+  const cancelQuestion = () => setSelection({ value: null });
+
+  function resolveQuestion() {
+    question?.resolve(selection ? selection.value : null);
+    setSelection(null);
     setWaiting((all) => all.filter((other) => other !== question));
   }
 
@@ -48,7 +53,12 @@ export function DialogProvider({ children }: PropsWithChildren) {
     <DialogContext value={dialogs}>
       {children}
       {question && (
-        <Modal transparent statusBarTranslucent aria-label={question.title} onRequestClose={() => answer(null)}>
+        <Overlay
+          label={question.title}
+          visible={!selection}
+          onRequestClose={cancelQuestion}
+          onDismiss={resolveQuestion}
+        >
           <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
             <View style={styles.dialog}>
               <Text kind="headline" role="heading">
@@ -58,12 +68,12 @@ export function DialogProvider({ children }: PropsWithChildren) {
                 {question.message}
               </Text>
               {question.answers.map(({ label, value, kind }) => (
-                <Button key={label} label={label} kind={kind} onPress={() => answer(value)} />
+                <Button key={label} label={label} kind={kind} onPress={() => setSelection({ value })} />
               ))}
-              <Button label={question.cancel ?? 'Cancel'} kind="plain" onPress={() => answer(null)} />
+              <Button label={question.cancel ?? 'Cancel'} kind="plain" onPress={cancelQuestion} />
             </View>
           </ScrollView>
-        </Modal>
+        </Overlay>
       )}
     </DialogContext>
   );

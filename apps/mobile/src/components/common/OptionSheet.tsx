@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { Tone } from '../../constants/theme';
 import { IconButton } from './Button';
 import { Group } from './Group';
@@ -72,10 +72,17 @@ export type MenuItem = Entry & { onPress(): void; disabled?: boolean };
 /** The "…" button of a title bar, with its sheet of actions. */
 export function Menu({ title, items }: { title: string; items: MenuItem[] }) {
   const [open, setOpen] = useState(false);
+  const selectedAction = useRef<(() => void) | null>(null);
+
+  function runSelectedAction() {
+    selectedAction.current?.();
+    selectedAction.current = null;
+  }
+
   return (
     <>
       <IconButton label="More actions" icon="dots-horizontal" onPress={() => setOpen(true)} />
-      <Sheet title={title} open={open} onClose={() => setOpen(false)}>
+      <Sheet title={title} open={open} onClose={() => setOpen(false)} onDismiss={runSelectedAction}>
         <Group>
           {items.map(({ icon, onPress, ...row }) => (
             <Row
@@ -84,8 +91,8 @@ export function Menu({ title, items }: { title: string; items: MenuItem[] }) {
               leading={<Icon name={icon} tone={row.tone ?? 'secondary'} />}
               trailing={null}
               onPress={() => {
+                selectedAction.current = onPress;
                 setOpen(false);
-                onPress();
               }}
             />
           ))}

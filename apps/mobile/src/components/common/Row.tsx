@@ -6,7 +6,7 @@ import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 
 interface RowProps extends Partial<
-  Pick<TapProps, 'onPress' | 'role' | 'aria-label' | 'aria-checked' | 'disabled' | 'testID'>
+  Pick<TapProps, 'onPress' | 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'disabled' | 'testID'>
 > {
   title: string;
   detail?: string;

@@ -1,24 +1,26 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, scrim, space } from '../../constants/theme';
 import { IconButton } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 export interface SheetProps {
   title: string;
   open: boolean;
   onClose(): void;
+  /** Called after the sheet is dismissed, when another modal can be presented. */
+  onDismiss?(): void;
 }
 
 /** A bottom sheet as tall as its content. Keep text fields out of it: they belong on a screen. */
-export function Sheet({ title, open, onClose, children }: PropsWithChildren<SheetProps>) {
+export function Sheet({ title, open, onClose, onDismiss, children }: PropsWithChildren<SheetProps>) {
   const insets = useSafeAreaInsets();
-  if (!open) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay label={title} visible={open} onRequestClose={onClose} onDismiss={onDismiss}>
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={styles.column}>
@@ -46,7 +48,7 @@ export function Sheet({ title, open, onClose, children }: PropsWithChildren<Shee
           </BottomSheet>
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 
