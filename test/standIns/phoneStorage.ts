@@ -29,6 +29,7 @@ export function memoryFiles(files = new Map<string, Uint8Array>(), beforeWrite?:
   return {
     readBytes: async (name) => files.get(name) ?? null,
     readText: async (name) => (files.has(name) ? new TextDecoder().decode(files.get(name)) : null),
+    getUri: async (name) => (files.has(name) ? `memory:${name}` : null),
     list: async (folder) =>
       inside(folder)
         .map((name) => name.slice(folder.length + 1))

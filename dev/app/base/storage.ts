@@ -20,6 +20,7 @@ export function indexedDbFiles(): FileStorage {
   return {
     readBytes,
     readText: (name) => readBytes(name).then((bytes) => bytes && new TextDecoder().decode(bytes)),
+    getUri: (name) => readBytes(name).then((bytes) => bytes && URL.createObjectURL(new Blob([bytes as BlobPart]))),
     write: (name, content) =>
       set(name, typeof content === 'string' ? new TextEncoder().encode(content) : content, store),
     remove: async (name) => delMany([name, ...(await inside(name))], store),

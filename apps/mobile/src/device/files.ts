@@ -16,6 +16,7 @@ export function createFileStorage({ File, Directory, Paths }: FileSystemModule):
   return {
     readText: (name) => turn(async () => (await existing(name)?.text()) ?? null),
     readBytes: (name) => turn(async () => (await existing(name)?.bytes()) ?? null),
+    getUri: (name) => turn(async () => existing(name)?.uri ?? null),
 
     write: (name, content) =>
       turn(async () => {

@@ -31,6 +31,7 @@ export function accountStorage(
     files: {
       readText: (name) => files.readText(outer(name)),
       readBytes: (name) => files.readBytes(outer(name)),
+      getUri: (name) => files.getUri(outer(name)),
       write: (name, content) => files.write(outer(name), content),
       remove: (name) => files.remove(outer(name)),
       list: (folder) => files.list(outer(folder)),

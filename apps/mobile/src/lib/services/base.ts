@@ -31,6 +31,8 @@ export interface KeyValueStorage {
 export interface FileStorage {
   readText(name: string): Promise<string | null>;
   readBytes(name: string): Promise<Uint8Array | null>;
+  /** A URI from which an image view can load the file, or null if the file does not exist. */
+  getUri(name: string): Promise<string | null>;
   /** Makes the folders on the way. A crash leaves the old content or the new, never a mix. */
   write(name: string, content: string | Uint8Array): Promise<void>;
   /** Removes a file or a whole folder, if it is there. */
