@@ -7,6 +7,7 @@ import type { ActivityProvider } from '@bikeskilog/providers';
 import type { Db } from './db/connect';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
+import type { WorkerPool } from './workers/pool';
 
 /** What an entry point hands in. */
 export interface ServerServices {
@@ -21,6 +22,7 @@ export interface ServerServices {
 export interface Context extends ServerServices {
   db: Db;
   pool: pg.Pool;
+  workers: WorkerPool;
 }
 
 /** What one feature folder adds to the server. Routers use whole paths. */

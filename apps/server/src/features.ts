@@ -1,6 +1,7 @@
 import type { Context, Feature } from './context';
 import { accountFeature } from './account/feature';
-import { activitiesFeature } from './activities/feature';
+import { createActivitiesFeature } from './activities/feature';
+import { createAppleHealthFeature } from './appleHealth/feature';
 import { authFeature } from './auth/feature';
 import { createConnectionsFeature } from './connections/feature';
 import { createExportsFeature } from './exports/feature';
@@ -17,8 +18,10 @@ import { createWebFeature } from './web/feature';
 
 export const FEATURES: ((context: Context) => Feature)[] = [
   accountFeature,
-  activitiesFeature,
+  createActivitiesFeature,
   authFeature,
+  // /connections/health must be matched before /connections/:provider.
+  createAppleHealthFeature,
   createConnectionsFeature,
   createExportsFeature,
   gearFeature,

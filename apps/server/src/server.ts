@@ -6,6 +6,7 @@ import type { Context, ServerServices } from './context';
 import { openDatabase } from './db/connect';
 import { FEATURES } from './features';
 import { startJobs } from './jobs/runner';
+import { createWorkerPool } from './workers/pool';
 
 export interface RunningServer {
   port: number;
@@ -16,13 +17,17 @@ export interface RunningServer {
 }
 
 const SHUTDOWN_GRACE_MS = 10_000;
+/** Node's default of 5 minutes is too short to receive an account export over a slow uplink. */
+const REQUEST_TIMEOUT_MS = 3_600_000;
 
 export async function startServer(services: ServerServices): Promise<RunningServer> {
   const { settings, log } = services;
-  const context = { ...services, ...(await openDatabase(settings.DATABASE_URL, log, settings.DATABASE_POOL_SIZE)) };
+  const database = await openDatabase(settings.DATABASE_URL, log, settings.DATABASE_POOL_SIZE);
+  const context = { ...services, ...database, workers: createWorkerPool() };
   const features = FEATURES.map((feature) => feature(context));
   const app = createApp(context, features);
   const http = app.listen(settings.PORT, settings.HOST);
+  http.requestTimeout = REQUEST_TIMEOUT_MS;
   try {
     await once(http, 'listening');
   } catch (error) {
@@ -38,6 +43,7 @@ export async function startServer(services: ServerServices): Promise<RunningServ
     clearTimeout(cutOff);
     clearInterval(sweep);
     for (const feature of features) await feature.close?.();
+    await context.workers.close();
     await context.pool.end();
   }
 

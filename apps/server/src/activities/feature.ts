@@ -7,11 +7,10 @@ import type { Row } from '../account/collections';
 import { riderId } from '../auth/sessions';
 import type { Context, Feature } from '../context';
 import { parseInput } from '../http/errors';
-import { reading, writing } from '../http/handlers';
+import { createPreparedWriteHandler, reading, writing } from '../http/handlers';
 import { editActivities, editActivity, getActivity } from './edit';
-import { measureTrack } from './measure';
 import { deleteActivities } from './remove';
-import { storeActivity } from './store';
+import { storeActivity, type Arrival } from './store';
 import { activities, tracks } from './tables';
 
 const pageQuery = z.object({ limit: z.coerce.number().int().min(1).max(200).default(50), after: idField.optional() });
@@ -31,14 +30,18 @@ async function listActivities(account: Account, { limit, after }: z.infer<typeof
   return rows.map(reply);
 }
 
-export function activitiesFeature({ db }: Context): Feature {
+export function createActivitiesFeature({ db, workers }: Context): Feature {
   const list = reading(db, (account, req) => listActivities(account, parseInput(pageQuery, req.query)));
   const show = reading(db, async (account, req) => reply(await getActivity(account, req.params.id)));
 
-  const add = writing(db, async (account, req, res) => {
-    const input = parseInput(activityInput, req.body);
-    const track = input.track === undefined ? null : measureTrack(Buffer.from(input.track, 'base64'), input);
-    const { outcome, activity } = await storeActivity(account, { ...input, track });
+  async function parseActivity({ body }: { body: unknown }): Promise<Arrival> {
+    const { track: trackBase64, ...input } = parseInput(activityInput, body);
+    if (trackBase64 === undefined) return { ...input, track: null };
+    return { ...input, track: await workers.run('measureTrack', Buffer.from(trackBase64, 'base64'), input) };
+  }
+
+  const createActivity = createPreparedWriteHandler(db, parseActivity, async (account, input, res) => {
+    const { outcome, activity } = await storeActivity(account, input);
     res.status(outcome === 'created' ? 201 : 200);
     return activity ? reply(activity) : { id: input.id, deleted: true };
   });
@@ -64,7 +67,7 @@ export function activitiesFeature({ db }: Context): Feature {
   return {
     routes: Router()
       .get('/activities', list)
-      .post('/activities', add)
+      .post('/activities', createActivity)
       .patch('/activities', editMany)
       .get('/activities/:id', show)
       .patch('/activities/:id', edit)

@@ -35,6 +35,19 @@ export const writing =
     }
   };
 
+/** `writing` with a `prepare` step that runs first, so that it holds no database connection or row lock. */
+export function createPreparedWriteHandler<Prepared>(
+  db: Db,
+  prepare: (req: Request<Params, unknown, unknown>) => Promise<Prepared>,
+  handle: (account: AccountWrite, prepared: Prepared, res: Response) => Promise<unknown>,
+): RequestHandler<Params> {
+  return async (req, res, next) => {
+    const prepared = await prepare(req);
+    const handleWrite = writing(db, (account) => handle(account, prepared, res));
+    await handleWrite(req, res, next);
+  };
+}
+
 /** A write that answers 201. */
 export const creating = (db: Db, handle: Handler<AccountWrite>): RequestHandler<Params> =>
   writing(db, (account, req, res) => handle(account, req, res.status(201)));

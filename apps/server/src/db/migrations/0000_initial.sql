@@ -127,6 +127,22 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "import_files" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "import_files_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"outcome" text NOT NULL,
+	"reason" text,
+	"activity_id" text,
+	"content" "bytea",
+	"sport" text,
+	"time_zone" text,
+	"in_review" boolean NOT NULL,
+	"leased_until" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "routes" (
 	"id" text PRIMARY KEY NOT NULL,
 	"user_id" text NOT NULL,
@@ -224,6 +240,7 @@ ALTER TABLE "connections" ADD CONSTRAINT "connections_user_id_users_id_fk" FOREI
 ALTER TABLE "gear" ADD CONSTRAINT "gear_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parts" ADD CONSTRAINT "parts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parts" ADD CONSTRAINT "parts_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_files" ADD CONSTRAINT "import_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_records" ADD CONSTRAINT "service_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_records" ADD CONSTRAINT "service_records_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -251,6 +268,8 @@ CREATE UNIQUE INDEX "connections_user_id_provider_index" ON "connections" USING 
 CREATE INDEX "gear_user_id_index" ON "gear" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "parts_user_id_index" ON "parts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "parts_gear_id_index" ON "parts" USING btree ("gear_id");--> statement-breakpoint
+CREATE INDEX "import_files_user_id_sequence_index" ON "import_files" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "import_files_pending_index" ON "import_files" USING btree ("user_id","sequence") WHERE outcome = 'pending';--> statement-breakpoint
 CREATE INDEX "routes_user_id_index" ON "routes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "service_records_user_id_index" ON "service_records" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "service_records_gear_id_index" ON "service_records" USING btree ("gear_id");--> statement-breakpoint
