@@ -9,28 +9,37 @@ export const trackFile = (trackRef: string): string => `tracks/${trackRef}`;
 
 /** Track blobs are files, fetched when first needed and never kept in Redux. */
 export function createTracks(store: AppStore, api: ApiClient, files: FileStorage) {
-  async function stored(name: string): Promise<Track | null> {
-    const blob = await files.readBytes(name);
+  /** Activity Detail, its edits and its export all use the same track, so the latest one stays decoded. */
+  let cached: { trackRef: string; track: Track } | null = null;
+
+  async function readLocalTrack(trackRef: string): Promise<Track | null> {
+    const fileName = trackFile(trackRef);
+    const blob = await files.readBytes(fileName);
     if (!blob) return null;
     try {
       return decodeTrack(blob);
     } catch {
-      await setAside(files, name, blob);
-      await files.remove(name);
+      await setAside(files, fileName, blob);
+      await files.remove(fileName);
       return null;
     }
+  }
+
+  async function downloadTrack(trackRef: string): Promise<Track> {
+    const blob = await api.bytes(`/tracks/${trackRef}`);
+    const track = decodeTrack(blob);
+    // The server has the blob, so a failed write only costs another download.
+    await files.write(trackFile(trackRef), blob).catch(() => undefined);
+    return track;
   }
 
   return {
     keep: (trackRef: string, blob: Uint8Array) => files.write(trackFile(trackRef), blob),
 
     async load(trackRef: string): Promise<Track> {
-      const local = await stored(trackFile(trackRef));
-      if (local) return local;
-      const blob = await api.bytes(`/tracks/${trackRef}`);
-      const track = decodeTrack(blob);
-      // The server has it, so a full phone only means fetching it again next time.
-      await files.write(trackFile(trackRef), blob).catch(() => undefined);
+      if (cached?.trackRef === trackRef) return cached.track;
+      const track = (await readLocalTrack(trackRef)) ?? (await downloadTrack(trackRef));
+      cached = { trackRef, track };
       return track;
     },
 

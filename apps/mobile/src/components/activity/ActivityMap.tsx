@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import type { Track, TrackAnalysis } from '@bikeskilog/core/track';
 import { isUplift } from '../../lib/activity/segments';
 import { clamp } from '../../lib/replay/timeline';
@@ -16,7 +16,8 @@ const shiftRange = ({ startIdx, endIdx }: IndexRange, offset: number): IndexRang
 });
 
 /** Maps the part of `track` that the trim keeps. All indexes in the props refer to the untrimmed track. */
-export function ActivityMap({ track, analysis, highlight, cursor, onPickPoint, ...mapProps }: ActivityMapProps) {
+export const ActivityMap = memo(function ActivityMap(props: ActivityMapProps) {
+  const { track, analysis, highlight, cursor, onPickPoint, ...mapProps } = props;
   const { firstIdx, lastIdx, segments } = analysis;
 
   const points = useMemo(() => track.points.slice(firstIdx, lastIdx + 1), [track, firstIdx, lastIdx]);
@@ -52,4 +53,4 @@ export function ActivityMap({ track, analysis, highlight, cursor, onPickPoint, .
       onPickPoint={onPickPoint && ((index) => onPickPoint(index + firstIdx))}
     />
   );
-}
+});

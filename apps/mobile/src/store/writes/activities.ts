@@ -7,7 +7,8 @@ import {
   type ActivityPatch,
 } from '@bikeskilog/core/api';
 import { countOf, formatDay, localDay, SPORT_LABELS } from '@bikeskilog/core/format';
-import { analyzeTrack, encodeTrack, trackThumbnail, type Track } from '@bikeskilog/core/track';
+import { encodeTrack, trackThumbnail, type Track } from '@bikeskilog/core/track';
+import { getAnalysis, type AnalysisInputs } from '../../lib/activity/analysisCache';
 import type { Account } from '../account';
 import { changedFields, merge, put, remove } from '../queue/write';
 import { selectActivity, selectRecord } from '../selectors';
@@ -23,8 +24,8 @@ const gearTypeOf = (account: Account, gearId: string | null | undefined) =>
 
 const needsOf = ({ gearId }: { gearId?: string | null }) => (gearId ? [gearId] : []);
 
-function measured(track: Track, activity: Pick<Activity, 'sport' | 'setting' | 'flips' | 'trim'>) {
-  const analysis = analyzeTrack(track, activity);
+function getTrackFields(track: Track, activity: AnalysisInputs) {
+  const analysis = getAnalysis(track, activity);
   return { ...analysis.totals, thumbnail: activity.setting === 'outdoor' ? trackThumbnail(track, analysis) : null };
 }
 
@@ -43,7 +44,7 @@ export async function addActivity(account: Account, given: NewActivity, track: T
     ...{ id, source, setting, utcOffsetMin, externalId, deviceName, inReview, duplicateOf: null, mergedIds: [] },
     ...edits,
     ...firstChoices({ sport, source, gearId, notMyGear, conditions }, gearTypeOf(account, gearId)),
-    ...(track ? measured(track, { sport, setting, ...edits }) : { ...completeTotals(given), thumbnail: null }),
+    ...(track ? getTrackFields(track, { sport, setting, ...edits }) : { ...completeTotals(given), thumbnail: null }),
     trackRef: track ? id : null,
   };
   if (track) await account.tracks.keep(id, encodeTrack(track));
@@ -79,7 +80,7 @@ export async function editActivity(account: Account, activity: Activity, patch: 
       merge(
         'activities',
         [activity.id],
-        track ? { ...fields, ...measured(track, { ...activity, ...fields }) } : fields,
+        track ? { ...fields, ...getTrackFields(track, { ...activity, ...fields }) } : fields,
       ),
     ],
     needs: needsOf(body),

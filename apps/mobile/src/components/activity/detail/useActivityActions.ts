@@ -35,8 +35,9 @@ export function useDeleteActivity(activity: Activity) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    await deleteActivity(account, activity);
+    // Navigating first avoids a flash of the "Not found" screen.
     goBack('/activities');
+    await deleteActivity(account, activity);
     showToast(`${sportLabel} deleted`);
   });
 }

@@ -1,20 +1,17 @@
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { TrackAnalysis } from '@bikeskilog/core/track';
 import { space, tint } from '../../../constants/theme';
 import type { ChartLayout } from '../../../lib/replay/chartLayout';
-import { findIndexAtTime, getDurationSec } from '../../../lib/replay/timeline';
+import { findIndexAtTime } from '../../../lib/replay/timeline';
 import { Card, Text } from '../../common';
 import type { IndexRange } from '../../map/types';
+import { AccessibleSlider } from '../chart/AccessibleSlider';
 import { ChartCursor } from '../chart/ChartCursor';
 import { ProfileChart } from '../chart/ProfileChart';
 import { ScrubArea } from '../chart/ScrubArea';
 import { ReplayControls } from './ReplayControls';
 import { useCursorText } from './useCursorText';
 import type { Replay } from './useReplay';
-
-/** The number of screen reader adjustments from the start of the replay to its end. */
-const SLIDER_STEP_COUNT = 20;
-const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface CursorProps {
   analysis: TrackAnalysis;
@@ -34,27 +31,15 @@ function Readout({ analysis, cursor }: CursorProps) {
   );
 }
 
-/** The equivalent of scrubbing for VoiceOver and TalkBack. */
-function AccessibleSlider({ analysis, cursor }: CursorProps) {
+function PositionSlider({ analysis, cursor }: CursorProps) {
   const { movingSec, progressText, terrainText } = useCursorText(analysis, cursor);
-  const durationSec = getDurationSec(analysis);
-
-  function handleAction({ nativeEvent }: AccessibilityActionEvent) {
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    cursor.set(findIndexAtTime(analysis, movingSec + direction * Math.ceil(durationSec / SLIDER_STEP_COUNT)));
-  }
-
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label="Replay position"
-      aria-valuemin={0}
-      aria-valuemax={Math.round(durationSec)}
-      aria-valuenow={movingSec}
-      aria-valuetext={`${progressText} · ${terrainText}`}
-      accessibilityActions={SLIDER_ACTIONS}
-      onAccessibilityAction={handleAction}
+    <AccessibleSlider
+      label="Replay position"
+      timeline={analysis}
+      movingSec={movingSec}
+      valueText={`${progressText} · ${terrainText}`}
+      onAdjust={(deltaSec) => cursor.set(findIndexAtTime(analysis, movingSec + deltaSec))}
       style={StyleSheet.absoluteFill}
     />
   );
@@ -87,7 +72,7 @@ export function ReplayCard({ analysis, replay, highlight, canFollow }: ReplayCar
           >
             {highlight && <HighlightBand layout={layout} range={highlight} />}
             <ChartCursor layout={layout} cursor={cursor} />
-            <AccessibleSlider analysis={analysis} cursor={cursor} />
+            <PositionSlider analysis={analysis} cursor={cursor} />
           </ScrubArea>
         )}
       />
