@@ -1,6 +1,8 @@
 import type { Activity, ActivityTotals } from '@bikeskilog/core/api';
 import { formatClock, formatHoursMinutes, formatNumber, localTime, type Formatter } from '@bikeskilog/core/format';
 import type { TrackAnalysis } from '@bikeskilog/core/track';
+import { getLengthM } from '../replay/timeline';
+import { getChange, type PointRange } from './segments';
 
 export interface Figure {
   label: string;
@@ -59,4 +61,14 @@ export function getDetailFigures(activity: Activity, analysis: TrackAnalysis | n
   figures.push({ label: 'Started', value: localTime(activity) });
   figures.push({ label: 'Elapsed', value: formatClock(activity.elapsedSec) });
   return figures;
+}
+
+/** Previews a trim that keeps `range` of the `untrimmed` analysis. */
+export function getRangeFigures(untrimmed: TrackAnalysis, range: PointRange, format: Formatter): Figure[] {
+  const keptM = getChange(untrimmed.profile.distanceM, range);
+  return [
+    { label: 'Moving', value: formatClock(getChange(untrimmed.profile.movingSec, range)) },
+    { label: 'Kept', ...format.distance(keptM) },
+    { label: 'Cut off', ...format.distance(getLengthM(untrimmed) - keptM) },
+  ];
 }

@@ -15,6 +15,9 @@ export interface SegmentSummary extends Segment {
   gainM: number | null;
 }
 
+export const getChange = (column: Float64Array, range: PointRange): number =>
+  column[range.endIdx] - column[range.startIdx];
+
 export const isUplift = ({ kind }: Pick<Segment, 'kind'>): boolean => kind === 'lift' || kind === 'shuttle';
 
 export const isFlat = ({ kind, gainM }: Pick<SegmentSummary, 'kind' | 'gainM'>): boolean =>
@@ -31,16 +34,15 @@ function getKindLabel(segment: Pick<SegmentSummary, 'kind' | 'gainM'>, sport: Sp
 export function summarizeSegments({ segments, profile }: TrackAnalysis, sport: Sport): SegmentSummary[] {
   const labelCounts = new Map<string, number>();
   return segments.map((segment) => {
-    const getChange = (column: Float64Array) => column[segment.endIdx] - column[segment.startIdx];
-    const gainM = profile.eleM && getChange(profile.eleM);
+    const gainM = profile.eleM && getChange(profile.eleM, segment);
     const label = getKindLabel({ kind: segment.kind, gainM }, sport);
     const ordinal = (labelCounts.get(label) ?? 0) + 1;
     labelCounts.set(label, ordinal);
     return {
       ...segment,
       name: `${label} ${ordinal}`,
-      distanceM: getChange(profile.distanceM),
-      movingSec: getChange(profile.movingSec),
+      distanceM: getChange(profile.distanceM, segment),
+      movingSec: getChange(profile.movingSec, segment),
       gainM,
     };
   });
