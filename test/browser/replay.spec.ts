@@ -136,12 +136,12 @@ test.describe('replay', { tag: '@replay' }, () => {
   test('the full-screen map keeps the replay position and controls', async ({ page, rider }) => {
     await openRide(page, rider, [EASTWARD]);
     await getSlider(page).click();
-    await press(page, /full screen/i);
+    await press(page, 'Full screen');
     await expect(getFigure(page, /^Distance/)).toBeHidden();
     await expectMarkerAt(page, 50);
     await inspectScreen(page, 'activity-full-screen');
 
-    await press(page, /full screen/i);
+    await press(page, 'Exit full screen');
     await expect(getFigure(page, /^Distance/)).toBeVisible();
   });
 

@@ -28,7 +28,8 @@ export function AccessibleSlider({
     <View
       {...viewProps}
       accessible
-      role="slider"
+      // iOS derives the adjustable trait from this prop, and not from role="slider".
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={Math.round(durationSec)}
