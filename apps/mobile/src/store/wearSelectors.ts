@@ -1,18 +1,24 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { needsGear } from '@bikeskilog/core/activity';
 import type { Activity, Gear, Part, ServiceRecord } from '@bikeskilog/core/api';
-import { computeGearWear, groupByGearId, listPartsNeedingService, type GearWear } from '@bikeskilog/core/wear';
+import {
+  computeGearWear,
+  groupByGearId,
+  listPartsNeedingService,
+  type GearRecords,
+  type GearWear,
+} from '@bikeskilog/core/wear';
 import { sameItems, selectAll } from './selectors';
 
 /** One item's wear, with the unordered records that it was derived from. */
 export interface GearWearWithRecords extends GearWear {
-  records: { parts: Part[]; activities: Activity[]; services: ServiceRecord[] };
+  records: GearRecords;
 }
 
 /** Memoizes per item, so that an edit recomputes and rerenders only the gear that it affects. */
 const wearCache = new WeakMap<Gear, GearWearWithRecords>();
 
-function getMemoizedWear(gear: Gear, records: GearWearWithRecords['records']): GearWearWithRecords {
+function getMemoizedWear(gear: Gear, records: GearRecords): GearWearWithRecords {
   const { parts, activities, services } = records;
   const cached = wearCache.get(gear);
   const isCurrent =

@@ -1,5 +1,5 @@
 import type { GearReply } from '@bikeskilog/core/api';
-import { computeGearWear } from '@bikeskilog/core/wear';
+import { computeGearWear, groupByGearId } from '@bikeskilog/core/wear';
 import { oneOf, type Account } from '../account/account';
 import type { Row } from '../account/collections';
 import { activities } from '../activities/tables';
@@ -10,16 +10,21 @@ import { parts } from './tables';
 export async function describeGear(account: Account, items: Row<'gear'>[]): Promise<GearReply[]> {
   const ids = items.map((item) => item.id);
   const { id, gearId, sport, startAt, movingSec, pedaledSec, conditions, confirmed, duplicateOf } = activities;
-  const outings = await account.db
+  const activityRows = await account.db
     .select({ id, gearId, sport, startAt, movingSec, pedaledSec, conditions, confirmed, duplicateOf })
     .from(activities)
     .where(account.owns(activities, oneOf(gearId, ids)));
-  const fitted = await account.list(parts, oneOf(parts.gearId, ids));
-  const services = await account.list(serviceRecords, oneOf(serviceRecords.gearId, ids));
+  const activitiesByGear = groupByGearId(activityRows);
+  const partsByGear = groupByGearId(await account.list(parts, oneOf(parts.gearId, ids)));
+  const servicesByGear = groupByGearId(await account.list(serviceRecords, oneOf(serviceRecords.gearId, ids)));
 
   return items.map((item) => {
-    const own = (row: { gearId: string | null }) => row.gearId === item.id;
-    const wear = computeGearWear(item, fitted.filter(own), outings.filter(own), services.filter(own));
+    const wear = computeGearWear(
+      item,
+      partsByGear.get(item.id) ?? [],
+      activitiesByGear.get(item.id) ?? [],
+      servicesByGear.get(item.id) ?? [],
+    );
     return {
       ...item,
       totalHours: wear.totalHours,

@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { RuleError } from '@bikeskilog/core/activity';
 import { GEAR_COLLECTIONS, suspensionProblem, type GearInput, type GearPatch } from '@bikeskilog/core/api';
-import { standardParts } from '@bikeskilog/core/wear';
+import { inheritsStartingHours, standardParts } from '@bikeskilog/core/wear';
+import { oneOf } from '../account/account';
 import { TABLES, type Row } from '../account/collections';
 import type { AccountWrite } from '../account/write';
 import { activities } from '../activities/tables';
 import { now } from '../db/columns';
+import { deleteDetachedPhotos } from '../media/photos';
+import { serviceRecords } from '../serviceRecords/tables';
 import { gear, parts } from './tables';
 
 export async function createGear(
@@ -31,17 +34,24 @@ export async function editGear(account: AccountWrite, id: string, patch: GearPat
   const problem = suspensionProblem(item);
   if (problem) throw new RuleError('suspension', problem);
 
-  const had = new Set((await account.list(parts, eq(parts.gearId, id))).map((part) => part.id));
-  const needed = standardParts(item, retyped ? null : partsFittedAt);
-  await account.insert('parts', ...needed.filter((part) => !had.has(part.id)));
+  const existingParts = await account.list(parts, eq(parts.gearId, id));
+  if (item.startingHours !== before.startingHours) {
+    const inheritingIds = existingParts.filter((part) => inheritsStartingHours(part, before)).map((part) => part.id);
+    await account.update('parts', oneOf(parts.id, inheritingIds), { startingHours: item.startingHours });
+  }
+  const existingIds = new Set(existingParts.map((part) => part.id));
+  const requiredParts = standardParts(item, retyped ? null : partsFittedAt);
+  await account.insert('parts', ...requiredParts.filter((part) => !existingIds.has(part.id)));
   return item;
 }
 
 /** Its activities stay, and show their gear as "removed". */
 export async function deleteGear(account: AccountWrite, id: string): Promise<void> {
   await account.get(gear, id);
+  const services = await account.list(serviceRecords, eq(serviceRecords.gearId, id));
   for (const collection of GEAR_COLLECTIONS) {
     await account.remove(collection, eq(TABLES[collection].gearId, id));
   }
   await account.remove('gear', id);
+  await deleteDetachedPhotos(account, services);
 }

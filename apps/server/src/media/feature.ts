@@ -1,6 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import express, { Router, type RequestHandler } from 'express';
+import { MAX_PHOTO_MEGABYTES, photoUploadQuery, toPhotoUrl } from '@bikeskilog/core/api';
+import { Account } from '../account/account';
+import { riderId } from '../auth/sessions';
 import type { Context, Feature } from '../context';
+import { parseInput } from '../http/errors';
+import { creating } from '../http/handlers';
+import { createRateLimit } from '../http/rateLimit';
+import { createPhotoError, normalizePhoto } from './normalizePhoto';
+import { deleteUnattachedPhotos, storePhoto } from './photos';
+import { photos } from './tables';
 
-// SLOT
-export function createMediaFeature(_context: Context): Feature {
-  return {};
+const UPLOADS_PER_MINUTE = 60;
+
+type Handler = RequestHandler<Record<string, string>>;
+
+const parseRawBody = express.raw({ type: () => true, limit: `${MAX_PHOTO_MEGABYTES}mb`, inflate: false });
+
+const readPhotoBody: Handler = (req, res, next) =>
+  parseRawBody(req, res, (error?: { status?: number }) =>
+    next(error?.status === 413 ? createPhotoError(413, `The photo is larger than ${MAX_PHOTO_MEGABYTES} MB`) : error),
+  );
+
+export function createMediaFeature(context: Context): Feature {
+  const { db } = context;
+  const countUpload = createRateLimit(context, 'photoUpload', UPLOADS_PER_MINUTE, 60);
+
+  const limitUploads: Handler = async (_req, res, next) => {
+    await countUpload(riderId(res));
+    next();
+  };
+
+  const uploadPhoto: Handler = async (req, res, next) => {
+    const { id = randomUUID() } = parseInput(photoUploadQuery, req.query);
+    // Encoding precedes the transaction, so that it does not hold the account's write lock.
+    const jpeg = await normalizePhoto(req.body);
+    const storeAndRespond = creating(db, async (account) => {
+      await storePhoto(account, id, jpeg);
+      return { id, url: toPhotoUrl(id) };
+    });
+    await storeAndRespond(req, res, next);
+  };
+
+  const sendPhoto: Handler = async (req, res) => {
+    const { jpeg } = await new Account(db, riderId(res)).get(photos, req.params.id);
+    res.type('image/jpeg').send(jpeg);
+  };
+
+  return {
+    routes: Router().post('/media', limitUploads, readPhotoBody, uploadPhoto).get('/media/:id', sendPhoto),
+    tasks: { deleteUnattachedPhotos: () => deleteUnattachedPhotos(db) },
+    schedule: [{ task: 'deleteUnattachedPhotos', match: '41 3 * * *' }],
+  };
 }

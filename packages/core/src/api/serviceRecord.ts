@@ -19,12 +19,28 @@ export const serviceRecordRecord = z.object({
 });
 export type ServiceRecord = z.infer<typeof serviceRecordRecord>;
 
+export const MAX_PHOTO_MEGABYTES = 15;
+/** Photos are downscaled to fit a square of this size. */
+export const MAX_PHOTO_EDGE_PX = 1600;
+export const PHOTO_URL_PREFIX = '/media/';
+
+export const toPhotoUrl = (photoId: string): string => PHOTO_URL_PREFIX + photoId;
+export const toPhotoId = (photoUrl: string): string => photoUrl.slice(PHOTO_URL_PREFIX.length);
+
+/** The request body of `POST /media` is the image. A client-generated `id` makes the upload idempotent. */
+export const photoUploadQuery = z.object({ id: idField.optional() });
+
+const dayField = z.iso
+  .date('Enter a date such as 2026-09-12')
+  .refine((date) => date >= '1970', 'Enter a date after 1970');
+const FUTURE_DATE_MESSAGE = 'The date cannot be in the future';
+
+/** For forms, which know the device's own day and need no allowance for clock skew. */
+export const createPastDayField = (today: string) => dayField.refine((date) => date <= today, FUTURE_DATE_MESSAGE);
+
 export const serviceFields = {
   partIds: z.array(partIdField).min(1, 'Choose at least one part').max(100),
-  date: z.iso
-    .date('Enter a date such as 2026-09-12')
-    .refine((date) => date >= '1970', 'Enter a date after 1970')
-    .refine((date) => Date.parse(date) <= Date.now() + DAY_MS, 'The date cannot be in the future'),
+  date: dayField.refine((date) => Date.parse(date) <= Date.now() + DAY_MS, FUTURE_DATE_MESSAGE),
   servicedAt: pastInstantField,
   note: textField(2000),
   photoUrl: z

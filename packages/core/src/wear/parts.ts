@@ -44,3 +44,7 @@ export function standardParts(
 /** False for a part that a change of suspension type has hidden. Its history stays. */
 export const isFitted = (part: Pick<Part, 'kind'>, gear: Build): boolean =>
   part.kind === 'custom' || standardKinds(gear).includes(part.kind);
+
+/** True for a part that still has the gear's `startingHours`, and therefore follows an edit of that value. */
+export const inheritsStartingHours = (part: Part, gear: Pick<Gear, 'id' | 'startingHours'>): boolean =>
+  part.gearId === gear.id && part.kind !== 'custom' && !part.fittedAt && part.startingHours === gear.startingHours;

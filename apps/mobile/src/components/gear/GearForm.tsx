@@ -6,11 +6,11 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { goBack } from '../../lib/navigation';
+import { changedFields } from '../../store/queue/write';
 import { addGear, editGear } from '../../store/writes/gear';
 import { Button, ButtonRow, Field, MissingScreen, NumberField, Screen, Segmented, TextField } from '../common';
 import { GearRemoval } from './GearRemoval';
 import { useGearWear } from './useWear';
-import { changedFields } from '../../store/queue/write';
 
 const resolver = zodResolver(gearInput);
 const SUSPENSION_OPTIONS: Record<Suspension, string> = { rigid: 'Rigid', hardtail: 'Hardtail', full: 'Full' };

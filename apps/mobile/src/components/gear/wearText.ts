@@ -25,6 +25,10 @@ export const formatAddedTicks = (ticks: number): string =>
 export const formatUsage = ({ wearHours, part, percent }: PartWear): string =>
   `${formatHours(wearHours).value} of ${formatHours(part.intervalHours).text} · ${percent}%`;
 
+/** "39.1 → 40.7 h" */
+export const formatWearChange = (before: PartWear, after: PartWear): string =>
+  `${formatHours(before.wearHours).value} → ${formatHours(after.wearHours).text}`;
+
 /** "8.6 h left" or "3.2 h over" */
 export function formatRemainingHours({ remainingHours }: PartWear): string {
   if (remainingHours === 0) return 'Due now';

@@ -1,12 +1,13 @@
-import { gearFitsSport, type Activity, type Gear, type Sport } from '@bikeskilog/core/api';
+import { gearFitsSport, type Gear, type Sport } from '@bikeskilog/core/api';
 import { gearKindLabel } from '@bikeskilog/core/format';
+import type { GearChoice } from '@bikeskilog/core/wear';
 import { router } from 'expo-router';
 import { GEAR_ICONS, seasonTone } from '../../constants/icons';
-import { useAppSelector, useRecord } from '../../hooks/useAccount';
+import { useAppSelector, useRecord, useRecords } from '../../hooks/useAccount';
 import { selectActiveGear } from '../../store/selectors';
 import { Picker, type Option } from '../common';
 
-export type GearChoice = Pick<Activity, 'gearId' | 'notMyGear'>;
+export type { GearChoice };
 
 const NOT_MINE: Option<string> = {
   value: 'notMine',
@@ -36,12 +37,16 @@ export const gearOption = (gear: Gear): Option<string> => ({
 interface GearPickerProps {
   /** Offers only the gear that fits this sport. Without it, all gear is offered. */
   sport?: Sport;
+  /** Also offers retired gear, for assigning past activities. */
+  includeRetired?: boolean;
   value: GearChoice;
   onChange(choice: GearChoice): void;
 }
 
-export function GearPicker({ sport, value, onChange }: GearPickerProps) {
-  const offered = useAppSelector(selectActiveGear).filter((gear) => !sport || gearFitsSport(gear.type, sport));
+export function GearPicker({ sport, includeRetired, value, onChange }: GearPickerProps) {
+  const activeGear = useAppSelector(selectActiveGear);
+  const retiredGear = useRecords('gear').filter((gear) => includeRetired && gear.retired);
+  const offered = [...activeGear, ...retiredGear].filter((gear) => !sport || gearFitsSport(gear.type, sport));
   const current = useRecord('gear', value.gearId);
 
   function choose(chosen: string) {

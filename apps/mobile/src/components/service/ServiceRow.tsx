@@ -4,6 +4,7 @@ import { useFormat } from '../../hooks/useAccount';
 import { IconTile, Row, Text, type IconName } from '../common';
 import { SplitLine } from '../gear/SplitLine';
 import { SyncChip } from '../sync/SyncChip';
+import { StoredPhoto } from './Photo';
 import { formatServiceTitle } from './serviceText';
 
 function getServiceIcon({ kind, source }: ServiceRecord): IconName {
@@ -21,6 +22,7 @@ export function ServiceRow({ service, parts }: { service: ServiceRecord; parts: 
       leading={
         <IconTile name={getServiceIcon(service)} tone={service.source === 'shop' ? 'snow' : 'action'} size={44} />
       }
+      trailing={service.photoUrl ? <StoredPhoto photoUrl={service.photoUrl} size="thumbnail" /> : undefined}
       onPress={() => router.push(`/service/${service.id}`)}
     >
       {service.note ? (

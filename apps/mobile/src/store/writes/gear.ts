@@ -1,5 +1,5 @@
 import { GEAR_COLLECTIONS, type Gear, type GearInput, type GearPatch } from '@bikeskilog/core/api';
-import { standardParts } from '@bikeskilog/core/wear';
+import { inheritsStartingHours, standardParts } from '@bikeskilog/core/wear';
 import type { Account } from '../account';
 import { changedFields, merge, put, remove } from '../queue/write';
 import { selectAll, selectRecord } from '../selectors';
@@ -19,12 +19,18 @@ export async function editGear(account: Account, gear: Gear, patch: Omit<GearPat
   const added = standardParts({ ...gear, ...fields }, fields.type ? null : partsFittedAt).filter(
     (part) => !selectRecord(account.store.getState(), 'parts', part.id),
   );
+  const effects = [merge('gear', [gear.id], fields), ...added.map((part) => put('parts', part))];
+  if (fields.startingHours !== undefined) {
+    const inheriting = selectAll.parts(account.store.getState()).filter((part) => inheritsStartingHours(part, gear));
+    const inheritingIds = inheriting.map((part) => part.id);
+    effects.push(merge('parts', inheritingIds, { startingHours: fields.startingHours }));
+  }
   await account.write({
     title: `Edit ${gear.name}`,
     method: 'PATCH',
     path: `/gear/${gear.id}`,
     body: added.length > 0 ? { ...fields, partsFittedAt } : fields,
-    effects: [merge('gear', [gear.id], fields), ...added.map((part) => put('parts', part))],
+    effects,
   });
 }
 

@@ -1,0 +1,1 @@
+export { SnowDaysScreen as default } from '../../src/components/review/SnowDaysScreen';
