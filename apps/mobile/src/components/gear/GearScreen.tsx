@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { Gear } from '@bikeskilog/core/api';
+import { hasFork, type Gear } from '@bikeskilog/core/api';
 import { formatHours, formatNumber } from '@bikeskilog/core/format';
 import { sortServicesNewestFirst } from '@bikeskilog/core/wear';
 import { useFormat } from '../../hooks/useAccount';
@@ -55,8 +55,7 @@ export function GearScreen({ gearId, requestedTab }: { gearId: string; requested
   if (!gearWear) return <MissingScreen what="gear" />;
 
   const { gear } = gearWear;
-  const hasSuspension = gear.suspension === 'hardtail' || gear.suspension === 'full';
-  const tabs = { parts: 'Parts', history: 'History', ...(hasSuspension && { suspension: 'Suspension' }) };
+  const tabs = { parts: 'Parts', history: 'History', ...(hasFork(gear) && { suspension: 'Suspension' }) };
   const tab = Object.keys(tabs).find((name) => name === requestedTab) ?? 'parts';
   const description = [gear.year, gear.brand, gear.model].filter(Boolean).join(' ');
 
