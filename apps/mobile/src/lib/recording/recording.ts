@@ -1,0 +1,152 @@
+import { distanceM } from '@bikeskilog/core/geo';
+import type { LiveTotals, Track } from '@bikeskilog/core/track';
+import type { Clock, KeyValueStorage } from '../services/base';
+import type { LocationFix } from '../services/recording';
+import { quantizeFix, type StoredFix } from './chunk';
+import { createClockOffsetDetector, type ClockOffset } from './clockOffset';
+import { classifyFix, getGpsQuality, type GpsQuality, type GpsSignal } from './gpsQuality';
+import {
+  closeInterval,
+  getTimerSec,
+  mergeChoices,
+  openInterval,
+  toEpochSec,
+  type RecordingChoices,
+  type RecordingHeader,
+} from './header';
+import { createJournalWriter, type JournalContent } from './journal';
+import { createTrackBuilder } from './trackBuilder';
+
+/** After a longer period without a running process, the rider chooses Resume, Save or Discard. */
+const MAX_OUTAGE_SEC = 15 * 60;
+/** Fixes after an outage count only if they cover this distance. Otherwise the phone was merely switched on at home. */
+const MIN_DISPLACEMENT_AFTER_OUTAGE_M = 200;
+/** A fix stamped further ahead of the clock has a faulty timestamp. */
+const MAX_TIMESTAMP_LEAD_SEC = 30;
+
+export interface RecordingProgress {
+  header: RecordingHeader;
+  /** Null with fewer than two points. Its arrays grow in place, which `pointCount` signals. */
+  track: Track | null;
+  pointCount: number;
+  totals: LiveTotals;
+  /** Moving time or, without a track, the timer. */
+  durationSec: number;
+  gpsQuality: GpsQuality;
+}
+
+interface RecordingDependencies {
+  clock: Clock;
+  storage: KeyValueStorage;
+  getPressureAltitudeM(phoneTimeMs: number): number | null;
+}
+
+/** One recording in memory. Its track is a function of its header and its fixes, whatever order they arrived in. */
+export function createRecording(content: JournalContent, dependencies: RecordingDependencies) {
+  const { clock, storage, getPressureAltitudeM } = dependencies;
+  const { fixes, lastActiveSec } = content;
+  const writer = createJournalWriter(storage, content);
+  const detectClockOffset = createClockOffsetDetector();
+  let { header } = content;
+  let builder = createTrackBuilder(fixes);
+  let signal: GpsSignal = { fix: null, updatedAtMs: clock.now() };
+
+  const getNowSec = () => toEpochSec(clock.now() + header.clockOffsetMs);
+
+  function hasMovedSince(startSec: number): boolean {
+    const laterFixes = fixes.filter((fix) => fix.t >= startSec);
+    return laterFixes.some((fix) => distanceM(laterFixes[0], fix) > MIN_DISPLACEMENT_AFTER_OUTAGE_M);
+  }
+
+  function detectOutage() {
+    if (getNowSec() - lastActiveSec <= MAX_OUTAGE_SEC) return;
+    const { outage } = header;
+    const startSec = outage && !hasMovedSince(outage.endSec) ? outage.startSec : lastActiveSec;
+    header = { ...header, outage: { startSec, endSec: getNowSec() } };
+  }
+
+  /** `timeSec`, or the time of a fix that is stamped slightly later. */
+  function getIntervalEndSec(timeSec: number): number {
+    const lastFix = fixes.findLast((fix) => fix.t <= timeSec + MAX_TIMESTAMP_LEAD_SEC);
+    return Math.max(timeSec, lastFix?.t ?? timeSec);
+  }
+
+  /** Ends the recording after an outage, so that the rider decides what happens to it. */
+  function resolveOutage() {
+    const { outage } = header;
+    if (!outage) return;
+    const endSec = hasMovedSince(outage.endSec) ? getNowSec() : outage.startSec;
+    header = { ...closeInterval(header, 'interrupted', getIntervalEndSec(endSec)), outage: null };
+    builder = createTrackBuilder(fixes);
+  }
+
+  function applyClockOffset({ offsetMs, firstTimestampMs }: ClockOffset) {
+    const intervals = header.intervals.map(({ startSec, endSec }) => ({
+      startSec: endSec === null ? Math.min(startSec, toEpochSec(firstTimestampMs)) : startSec,
+      endSec,
+    }));
+    header = { ...header, intervals, clockOffsetMs: offsetMs };
+    builder = createTrackBuilder(fixes);
+  }
+
+  /** Keeps the first fix of each second. */
+  function insertFix({ timestampMs, lat, lon, altitudeM, speedMps }: LocationFix, arrivalMs: number) {
+    const t = toEpochSec(timestampMs);
+    const index = fixes.findLastIndex((fix) => fix.t <= t) + 1;
+    if (index > 0 && fixes[index - 1].t === t) return;
+    const pressureAltitudeM = getPressureAltitudeM(Math.min(timestampMs - header.clockOffsetMs, arrivalMs));
+    const fix = quantizeFix({ t, lat, lon, gpsAltitudeM: altitudeM, pressureAltitudeM, speedMps });
+    fixes.splice(index, 0, fix);
+    writer.appendFix(fix);
+    if (index < builder.getReadCount()) builder = createTrackBuilder(fixes);
+  }
+
+  detectOutage();
+
+  return {
+    getHeader: () => header,
+    flush: () => writer.flush(header, getNowSec()),
+    resolveOutage,
+
+    /** After Pause or Stop, only late fixes from before it are accepted. */
+    addFixes(batch: readonly LocationFix[], arrivalMs: number): void {
+      const endSec = header.intervals[header.intervals.length - 1].endSec ?? Infinity;
+      const sorted = batch
+        .filter((fix) => Number.isFinite(fix.timestampMs + fix.lat + fix.lon) && toEpochSec(fix.timestampMs) <= endSec)
+        .sort((a, b) => a.timestampMs - b.timestampMs);
+      const newest = sorted.at(-1);
+      if (newest && header.status === 'recording') {
+        signal = { fix: newest, updatedAtMs: arrivalMs };
+        const clockOffset = detectClockOffset(newest.timestampMs, arrivalMs, header.clockOffsetMs);
+        if (clockOffset) applyClockOffset(clockOffset);
+      }
+      for (const fix of sorted) if (classifyFix(fix) !== 'poor') insertFix(fix, arrivalMs);
+    },
+
+    suspend(status: 'paused' | 'stopped'): void {
+      resolveOutage();
+      header = closeInterval(header, status, getIntervalEndSec(getNowSec()));
+    },
+
+    resume(): void {
+      resolveOutage();
+      header = openInterval(header, getNowSec());
+      signal = { fix: null, updatedAtMs: clock.now() };
+    },
+
+    setChoices(choices: RecordingChoices): void {
+      header = mergeChoices(header, choices);
+    },
+
+    getProgress(): RecordingProgress {
+      const nowSec = getNowSec();
+      const liveTrack = builder.updateTrack(header, nowSec + MAX_TIMESTAMP_LEAD_SEC);
+      const totals = liveTrack.getTotals();
+      const pointCount = liveTrack.getTrack()?.points.length ?? 0;
+      const track = pointCount >= 2 ? liveTrack.getTrack() : null;
+      const durationSec = track ? totals.movingSec : getTimerSec(header, nowSec);
+      return { header, track, pointCount, totals, durationSec, gpsQuality: getGpsQuality(signal, clock.now()) };
+    },
+  };
+}
+export type Recording = ReturnType<typeof createRecording>;
