@@ -3,6 +3,8 @@ import { version } from './package.json';
 
 const CANVAS = '#0E1110';
 const APP_ID = process.env.APP_ID ?? 'app.bikeskilog';
+const BACKGROUND_LOCATION_USAGE = 'Bike Ski Log uses your location to keep recording while the screen is locked.';
+const MOTION_USAGE = 'Bike Ski Log reads the barometer to measure your climb.';
 
 const config: ExpoConfig = {
   name: 'Bike Ski Log',
@@ -24,6 +26,8 @@ const config: ExpoConfig = {
     },
     // The task manager schedules jobs that outlive a reboot, and crashes without this permission.
     permissions: ['RECEIVE_BOOT_COMPLETED'],
+    // expo-sensors declares this for its pedometer. The barometer needs no permission.
+    blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION'],
   },
   plugins: [
     'expo-router',
@@ -41,11 +45,12 @@ const config: ExpoConfig = {
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         locationWhenInUsePermission: 'Bike Ski Log uses your location to record your rides and snow days.',
-        locationAlwaysAndWhenInUsePermission:
-          'Bike Ski Log uses your location to keep recording while the screen is locked.',
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_USAGE,
+        locationAlwaysPermission: BACKGROUND_LOCATION_USAGE,
+        motionUsagePermission: MOTION_USAGE,
       },
     ],
-    ['expo-sensors', { motionPermission: 'Bike Ski Log reads the barometer to measure your climb.' }],
+    ['expo-sensors', { motionPermission: MOTION_USAGE }],
     [
       'expo-image-picker',
       {

@@ -4,3 +4,5 @@ import { remembered } from '../standIns';
 export const clockShiftMs = remembered('clockShiftMs', 0);
 
 export const devClock = { now: () => Date.now() + clockShiftMs.get() };
+
+export const setDevClock = (nowMs: number): void => clockShiftMs.set(nowMs - Date.now());

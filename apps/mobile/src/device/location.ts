@@ -47,9 +47,8 @@ export function createLocationService(
     },
 
     async requestBackgroundAccess() {
-      const { canAskAgain } = await location.getBackgroundPermissionsAsync();
-      if (canAskAgain) await location.requestBackgroundPermissionsAsync();
-      else await linking.openSettings();
+      await location.requestBackgroundPermissionsAsync();
+      return getAccess();
     },
 
     openSettings: (access) =>

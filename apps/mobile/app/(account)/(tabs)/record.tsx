@@ -1,6 +1,1 @@
-import { Screen } from '../../../src/components/common';
-
-// SLOT
-export default function Record() {
-  return <Screen title="Record" tab />;
-}
+export { RecordScreen as default } from '../../../src/components/record/RecordScreen';

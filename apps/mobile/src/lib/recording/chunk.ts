@@ -68,10 +68,14 @@ export function encodeChunk({ writtenAtSec, fixes }: Chunk): string {
 export function decodeChunk(text: string | null): Chunk | undefined {
   const stored = parseStored(chunkSchema, text);
   if (!stored) return undefined;
-  const fixes = Array.from(
-    { length: stored.deltas.length / COLUMNS.length },
-    (): StoredFix => ({ t: 0, lat: 0, lon: 0, gpsAltitudeM: null, pressureAltitudeM: null, speedMps: null }),
-  );
+  const fixes = Array.from({ length: stored.deltas.length / COLUMNS.length }, (): StoredFix => ({
+    t: 0,
+    lat: 0,
+    lon: 0,
+    gpsAltitudeM: null,
+    pressureAltitudeM: null,
+    speedMps: null,
+  }));
   COLUMNS.forEach(({ field, scale }, columnIndex) => {
     let steps = 0;
     for (let fixIndex = 0; fixIndex < fixes.length; fixIndex++) {

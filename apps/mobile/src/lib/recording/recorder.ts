@@ -28,8 +28,11 @@ export function createRecorder(services: RepositoryServices & SensorServices) {
   const sensors = createSensors(services);
   /** Signed-out accounts whose last write failed, by user id. Their data waits in memory for the next sign-in. */
   const unflushedRepositories = new Map<string, RecordingRepository>();
+  /** Batches that have arrived and wait for the recording to load. */
+  const pendingBatches: { fixes: readonly LocationFix[]; arrivalMs: number }[] = [];
   let repository: RecordingRepository | null = null;
   let account: Account | null = null;
+  let isAccountLoaded = false;
 
   const getRecording = () => repository?.getRecording() ?? null;
   const isRecording = () => getRecording()?.getHeader().status === 'recording';
@@ -87,28 +90,36 @@ export function createRecorder(services: RepositoryServices & SensorServices) {
     unflushedRepositories.delete(userId);
   }
 
+  /** Also completes a save that was interrupted after its activity was stored. */
+  async function loadAccount({ user, store }: Account) {
+    if (repository?.userId !== user.id) {
+      await closeRepository();
+      await loadRepository(user.id);
+    }
+    const recordingId = getRecording()?.getHeader().id;
+    if (recordingId && selectActivity(store.getState(), recordingId)) await repository?.removeSavedRecording();
+    isAccountLoaded = true;
+  }
+
   /** Loads the signed-in account's recording or, in a background launch, the stored owner's. */
   async function ensureLoaded() {
-    if (account && repository?.userId !== account.user.id) await closeRepository();
-    if (!repository) await loadRepository(account?.user.id ?? (await readOwnerId(storage)));
+    if (account && !isAccountLoaded) await loadAccount(account);
+    else if (!repository) await loadRepository(await readOwnerId(storage));
   }
 
   /** Applies `change` in memory, writes it, and then shows it. A storage failure sets `hasStorageError`. */
-  const applyChange = (change?: () => void | Promise<void>) =>
+  const applyChange = (change?: () => void) =>
     runSerially(async () => {
       await trackFailure('hasStorageError', async () => {
         await ensureLoaded();
         for (const { fixes, arrivalMs } of pendingBatches.splice(0)) getRecording()?.addFixes(fixes, arrivalMs);
-        await change?.();
+        change?.();
         await repository?.flush();
       });
       publishChanges();
     });
 
-  /** Batches that have arrived and wait for the recording to load. */
-  const pendingBatches: { fixes: readonly LocationFix[]; arrivalMs: number }[] = [];
-
-  const runCommand = (change: () => void | Promise<void>) => applyChange(change).then(syncLocation);
+  const runCommand = (change: () => void) => applyChange(change).then(syncLocation);
 
   /** Runs a step that ends the recording. Unlike a command, it rejects when storage fails. */
   const finishRecording = <T>(step: () => Promise<T>) =>
@@ -128,13 +139,10 @@ export function createRecorder(services: RepositoryServices & SensorServices) {
     /** Retries a failed write, stores the timer and refreshes `progress`. */
     checkpoint: () => applyChange(),
 
-    /** Also completes a save that was interrupted after the activity was stored. */
     attachAccount(signedIn: Account): Promise<void> {
       account = signedIn;
-      return applyChange(async () => {
-        const id = getRecording()?.getHeader().id;
-        if (id && selectActivity(signedIn.store.getState(), id)) await repository?.removeSavedRecording();
-      });
+      isAccountLoaded = false;
+      return applyChange();
     },
 
     /** For sign-out and account deletion. Once it resolves, location is off and nothing more is written. */

@@ -57,7 +57,8 @@ export function createTrackBuilder(fixes: readonly StoredFix[]) {
     /** `openEndSec` stands in for the end of an open interval. */
     updateTrack({ sport, intervals }: RecordingHeader, openEndSec: number) {
       const endSec = intervals[intervals.length - 1].endSec ?? openEndSec;
-      for (; readCount < fixes.length && fixes[readCount].t <= endSec; readCount++) readFix(fixes[readCount], intervals);
+      for (; readCount < fixes.length && fixes[readCount].t <= endSec; readCount++)
+        readFix(fixes[readCount], intervals);
       if (pipeline?.sport !== sport || pipeline.altitudeSource !== altitudeSource) {
         pipeline = createPipeline(sport, altitudeSource);
       }

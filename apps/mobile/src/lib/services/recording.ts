@@ -16,8 +16,8 @@ export interface LocationService {
   getAccess(): Promise<LocationAccess>;
   /** Shows the system's foreground prompt, unless it has been answered. */
   requestAccess(): Promise<LocationAccess>;
-  /** Shows the system's "always" prompt, or the app's settings page when the system no longer prompts. */
-  requestBackgroundAccess(): Promise<void>;
+  /** Shows the system's "always" prompt, unless it has been answered. On Android this is a settings page. */
+  requestBackgroundAccess(): Promise<LocationAccess>;
   /** Opens the settings page on which `access` can be changed. */
   openSettings(access: LocationAccess): Promise<void>;
   /** Starts or restarts the background task that calls `Recorder.addFixes`. Requires the app in the foreground. */

@@ -1,0 +1,1 @@
+export { SaveScreen as default } from '../../src/components/record/SaveScreen';
