@@ -35,7 +35,11 @@ const getLargestStepM = ({ points }) =>
   Math.max(...points.slice(1).map((point, index) => Math.abs(point.ele - points[index].ele)));
 
 test('the barometer counts rollers that are too small for GPS', async () => {
-  const rollers = Array.from({ length: 20 }, (_, index) => ({ sec: 80, speedMps: 4, ascentMps: index % 2 ? -0.1 : 0.1 }));
+  const rollers = Array.from({ length: 20 }, (_, index) => ({
+    sec: 80,
+    speedMps: 4,
+    ascentMps: index % 2 ? -0.1 : 0.1,
+  }));
   const { totals } = await recordLegs(rollers, (_, altitudeM) => altitudeM, createGpsNoise(1));
   expect(Math.abs(totals.climbM - 80)).toBeLessThan(8);
 });

@@ -15,7 +15,9 @@ const MAX_LOSS_PER_KILL_SEC = 5;
 function createRandomPoints(random) {
   const legs = Array.from({ length: random.int(2, 4) }, () => ({
     sec: random.int(20, 90),
-    ...(random.chance(0.2) ? { speedMps: 0 } : { speedMps: random.between(2, 9), ascentMps: random.between(-0.8, 0.5) }),
+    ...(random.chance(0.2)
+      ? { speedMps: 0 }
+      : { speedMps: random.between(2, 9), ascentMps: random.between(-0.8, 0.5) }),
     turn: random.between(-2, 2),
   }));
   return trackOfLegs(RECORDING_START_MS, legs).points;
@@ -45,7 +47,9 @@ function createCrashingPhone(random) {
     simulation.killProbability = 0.2;
     for (;;) {
       await simulation.app.openApp();
-      await command(simulation.app.recorder);
+      await command(simulation.app.recorder).catch((error) => {
+        if (!simulation.isDead) throw error;
+      });
       if (!simulation.isDead) break;
       relaunch();
     }

@@ -80,6 +80,13 @@ describe('after a restart', () => {
     expect(reopened.getProgress()).toMatchObject({ header: { status: 'interrupted' }, pointCount: points.length });
   });
 
+  test('a backlog of fixes that arrives after the app has opened is kept', async () => {
+    const { phone } = await recordFirstHalf();
+    const reopened = await reopenApp(phone, 60 * MINUTE_MS);
+    await reopened.deliverBatch(secondHalf);
+    expect(reopened.getProgress().durationSec).toBe(600);
+  });
+
   test('the timer of a recording without fixes loses less than 5 s', async () => {
     const phone = createRecordingPhone();
     const app = await phone.startRide();

@@ -35,7 +35,10 @@ test('a failed sync keeps its message, context and stack', () => {
   const { reporter, payloads } = startReporter();
   reporter.report(new Error('POST activities was refused: 422 invalid'), 'sync');
   const [event] = JSON.parse(payloads[0]).events;
-  expect(event).toMatchObject({ context: 'sync', exceptions: [{ message: 'POST activities was refused: 422 invalid' }] });
+  expect(event).toMatchObject({
+    context: 'sync',
+    exceptions: [{ message: 'POST activities was refused: 422 invalid' }],
+  });
   expect(event.exceptions[0].stacktrace[0].file).toContain('crashes.test.ts');
 });
 

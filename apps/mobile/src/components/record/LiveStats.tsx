@@ -4,7 +4,7 @@ import { formatClock, formatNumber } from '@bikeskilog/core/format';
 import { space, type Tone } from '../../constants/theme';
 import { useFormat } from '../../hooks/useAccount';
 import type { RecordingProgress } from '../../lib/recording/recording';
-import { Stat } from '../common';
+import { Stat, StatRow } from '../common';
 import { getDisplayStatus, hasUsableSignal } from './labels';
 
 const EMPTY_TOTALS = { distanceM: 0, climbM: 0, descentM: 0, runs: 0, speedMps: 0 };
@@ -32,25 +32,23 @@ export function LiveStats({ sport, progress }: { sport: Sport; progress: Recordi
   if (!progress || !hasUsableSignal(progress)) speed.value = '–';
 
   const isRide = sport === 'ride';
-  const rows = [
-    { stats: isRide ? [clock] : [descent, runs], size: isRide && !isCompact ? 'clock' : 'heroFigure' },
-    {
-      stats: isRide ? [distance, climb, speed] : [clock, distance, speed],
-      size: isRide && !isCompact ? 'largeFigure' : 'figure',
-    },
-  ] as const;
+  const primaryStats = isRide ? [clock] : [descent, runs];
+  const secondaryStats = isRide ? [distance, climb, speed] : [clock, distance, speed];
 
   return (
     <View style={styles.stats}>
-      {rows.map(({ stats, size }) => (
-        <View key={size} style={styles.row}>
-          {stats.map((stat) => (
-            <View key={stat.label} style={styles.cell}>
-              <Stat {...stat} size={size} centered />
-            </View>
-          ))}
-        </View>
-      ))}
+      <StatRow>
+        {primaryStats.map((stat) => (
+          <Stat key={stat.label} {...stat} size="clock" centered />
+        ))}
+      </StatRow>
+      <View style={styles.row}>
+        {secondaryStats.map((stat) => (
+          <View key={stat.label} style={styles.cell}>
+            <Stat {...stat} size={isRide && !isCompact ? 'largeFigure' : 'figure'} centered />
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

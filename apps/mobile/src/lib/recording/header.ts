@@ -18,15 +18,22 @@ export const headerSchema = z.object({
   intervals: z.array(z.object({ startSec: z.number(), endSec: z.number().nullable() })).min(1),
   /** The fixes' clock minus the phone's. */
   clockOffsetMs: z.number(),
-  /** A long period without a running process, until the app is next in the foreground. */
-  outage: z.object({ startSec: z.number(), endSec: z.number() }).nullable(),
+  /** The start of a long period without a running process. Set until the app is next in the foreground. */
+  outageStartSec: z.number().nullable(),
 });
 export type RecordingHeader = z.infer<typeof headerSchema>;
 export type RecordingStatus = RecordingHeader['status'];
+type Interval = RecordingHeader['intervals'][number];
 export type StartOptions = Pick<RecordingHeader, 'sport' | 'gearId'>;
 export type RecordingChoices = Partial<Pick<RecordingHeader, 'sport' | 'gearId' | 'notMyGear' | 'conditions'>>;
 
 export const toEpochSec = (epochMs: number): number => Math.round(epochMs / 1000);
+
+export const getLastInterval = ({ intervals }: RecordingHeader): Interval => intervals[intervals.length - 1];
+
+export function updateLastInterval(header: RecordingHeader, fields: Partial<Interval>): RecordingHeader {
+  return { ...header, intervals: [...header.intervals.slice(0, -1), { ...getLastInterval(header), ...fields }] };
+}
 
 export function createHeader(id: string, { sport, gearId }: StartOptions, startSec: number): RecordingHeader {
   return {
@@ -40,7 +47,7 @@ export function createHeader(id: string, { sport, gearId }: StartOptions, startS
     utcOffsetMin: deviceUtcOffsetMin(startSec * 1000),
     intervals: [{ startSec, endSec: null }],
     clockOffsetMs: 0,
-    outage: null,
+    outageStartSec: null,
   };
 }
 
@@ -50,15 +57,12 @@ export function closeInterval(
   status: Exclude<RecordingStatus, 'recording'>,
   endSec: number,
 ): RecordingHeader {
-  const intervals = header.intervals.map((interval) => ({
-    startSec: interval.startSec,
-    endSec: interval.endSec ?? Math.max(interval.startSec, endSec),
-  }));
-  return { ...header, status, intervals };
+  const interval = getLastInterval(header);
+  return updateLastInterval({ ...header, status }, { endSec: interval.endSec ?? Math.max(interval.startSec, endSec) });
 }
 
 export function openInterval(header: RecordingHeader, nowSec: number): RecordingHeader {
-  const { endSec } = header.intervals[header.intervals.length - 1];
+  const { endSec } = getLastInterval(header);
   if (endSec === null) return header;
   const interval = { startSec: Math.max(nowSec, endSec + 1), endSec: null };
   return { ...header, status: 'recording', intervals: [...header.intervals, interval] };

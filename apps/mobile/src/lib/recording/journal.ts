@@ -2,7 +2,7 @@ import { setAside, type AccountStorage } from '../../store/accountStorage';
 import { parseStored } from '../parseStored';
 import type { KeyValueStorage } from '../services/base';
 import { decodeChunk, encodeChunk, type StoredFix } from './chunk';
-import { closeInterval, createHeader, headerSchema, type RecordingHeader } from './header';
+import { closeInterval, createHeader, getLastInterval, headerSchema, type RecordingHeader } from './header';
 
 const HEADER_KEY = 'recording/header';
 const CHUNK_PREFIX = 'recording/chunks/';
@@ -72,7 +72,7 @@ export async function readJournal(
 
   const header = storedHeader ?? reconstructHeader(recordingId, fixes);
   if (!header) return null;
-  const { startSec, endSec } = header.intervals[header.intervals.length - 1];
+  const { startSec, endSec } = getLastInterval(header);
   return {
     header,
     fixes,

@@ -1,4 +1,3 @@
-import { distanceM } from '@bikeskilog/core/geo';
 import type { LiveTotals, Track } from '@bikeskilog/core/track';
 import type { Clock, KeyValueStorage } from '../services/base';
 import type { LocationFix } from '../services/recording';
@@ -7,20 +6,19 @@ import { createClockOffsetDetector, type ClockOffset } from './clockOffset';
 import { classifyFix, getGpsQuality, type GpsQuality, type GpsSignal } from './gpsQuality';
 import {
   closeInterval,
+  getLastInterval,
   getTimerSec,
   mergeChoices,
   openInterval,
   toEpochSec,
+  updateLastInterval,
   type RecordingChoices,
   type RecordingHeader,
 } from './header';
 import { createJournalWriter, type JournalContent } from './journal';
-import { createTrackBuilder } from './trackBuilder';
+import { findEndOfTravelSec, MAX_OUTAGE_SEC } from './outage';
+import { createTrackDeriver } from './trackDeriver';
 
-/** After a longer period without a running process, the rider chooses Resume, Save or Discard. */
-const MAX_OUTAGE_SEC = 15 * 60;
-/** Fixes after an outage count only if they cover this distance. Otherwise the phone was merely switched on at home. */
-const MIN_DISPLACEMENT_AFTER_OUTAGE_M = 200;
 /** A fix stamped further ahead of the clock has a faulty timestamp. */
 const MAX_TIMESTAMP_LEAD_SEC = 30;
 
@@ -48,22 +46,10 @@ export function createRecording(content: JournalContent, dependencies: Recording
   const writer = createJournalWriter(storage, content);
   const detectClockOffset = createClockOffsetDetector();
   let { header } = content;
-  let builder = createTrackBuilder(fixes);
+  let deriver = createTrackDeriver(fixes);
   let signal: GpsSignal = { fix: null, updatedAtMs: clock.now() };
 
   const getNowSec = () => toEpochSec(clock.now() + header.clockOffsetMs);
-
-  function hasMovedSince(startSec: number): boolean {
-    const laterFixes = fixes.filter((fix) => fix.t >= startSec);
-    return laterFixes.some((fix) => distanceM(laterFixes[0], fix) > MIN_DISPLACEMENT_AFTER_OUTAGE_M);
-  }
-
-  function detectOutage() {
-    if (getNowSec() - lastActiveSec <= MAX_OUTAGE_SEC) return;
-    const { outage } = header;
-    const startSec = outage && !hasMovedSince(outage.endSec) ? outage.startSec : lastActiveSec;
-    header = { ...header, outage: { startSec, endSec: getNowSec() } };
-  }
 
   /** `timeSec`, or the time of a fix that is stamped slightly later. */
   function getIntervalEndSec(timeSec: number): number {
@@ -71,22 +57,26 @@ export function createRecording(content: JournalContent, dependencies: Recording
     return Math.max(timeSec, lastFix?.t ?? timeSec);
   }
 
+  function includeTravelAfterOutage() {
+    const outageStartSec = getLastInterval(header).endSec ?? Infinity;
+    const latestSec = getIntervalEndSec(getNowSec());
+    const endSec = findEndOfTravelSec(fixes.filter(({ t }) => t > outageStartSec && t <= latestSec));
+    if (endSec !== null) header = updateLastInterval(header, { endSec });
+  }
+
   /** Ends the recording after an outage, so that the rider decides what happens to it. */
   function resolveOutage() {
-    const { outage } = header;
-    if (!outage) return;
-    const endSec = hasMovedSince(outage.endSec) ? getNowSec() : outage.startSec;
-    header = { ...closeInterval(header, 'interrupted', getIntervalEndSec(endSec)), outage: null };
-    builder = createTrackBuilder(fixes);
+    if (header.outageStartSec === null) return;
+    const endSec = getIntervalEndSec(header.outageStartSec);
+    header = closeInterval({ ...header, outageStartSec: null }, 'interrupted', endSec);
+    deriver = createTrackDeriver(fixes);
+    includeTravelAfterOutage();
   }
 
   function applyClockOffset({ offsetMs, firstTimestampMs }: ClockOffset) {
-    const intervals = header.intervals.map(({ startSec, endSec }) => ({
-      startSec: endSec === null ? Math.min(startSec, toEpochSec(firstTimestampMs)) : startSec,
-      endSec,
-    }));
-    header = { ...header, intervals, clockOffsetMs: offsetMs };
-    builder = createTrackBuilder(fixes);
+    const startSec = Math.min(getLastInterval(header).startSec, toEpochSec(firstTimestampMs));
+    header = updateLastInterval({ ...header, clockOffsetMs: offsetMs }, { startSec });
+    deriver = createTrackDeriver(fixes);
   }
 
   /** Keeps the first fix of each second. */
@@ -98,10 +88,12 @@ export function createRecording(content: JournalContent, dependencies: Recording
     const fix = quantizeFix({ t, lat, lon, gpsAltitudeM: altitudeM, pressureAltitudeM, speedMps });
     fixes.splice(index, 0, fix);
     writer.appendFix(fix);
-    if (index < builder.getReadCount()) builder = createTrackBuilder(fixes);
+    if (index < deriver.getReadCount()) deriver = createTrackDeriver(fixes);
   }
 
-  detectOutage();
+  if (getNowSec() - lastActiveSec > MAX_OUTAGE_SEC) {
+    header = { ...header, outageStartSec: header.outageStartSec ?? lastActiveSec };
+  }
 
   return {
     getHeader: () => header,
@@ -110,7 +102,8 @@ export function createRecording(content: JournalContent, dependencies: Recording
 
     /** After Pause or Stop, only late fixes from before it are accepted. */
     addFixes(batch: readonly LocationFix[], arrivalMs: number): void {
-      const endSec = header.intervals[header.intervals.length - 1].endSec ?? Infinity;
+      const isInterrupted = header.status === 'interrupted';
+      const endSec = isInterrupted ? Infinity : (getLastInterval(header).endSec ?? Infinity);
       const sorted = batch
         .filter((fix) => Number.isFinite(fix.timestampMs + fix.lat + fix.lon) && toEpochSec(fix.timestampMs) <= endSec)
         .sort((a, b) => a.timestampMs - b.timestampMs);
@@ -121,6 +114,7 @@ export function createRecording(content: JournalContent, dependencies: Recording
         if (clockOffset) applyClockOffset(clockOffset);
       }
       for (const fix of sorted) if (classifyFix(fix) !== 'poor') insertFix(fix, arrivalMs);
+      if (isInterrupted) includeTravelAfterOutage();
     },
 
     suspend(status: 'paused' | 'stopped'): void {
@@ -140,7 +134,7 @@ export function createRecording(content: JournalContent, dependencies: Recording
 
     getProgress(): RecordingProgress {
       const nowSec = getNowSec();
-      const liveTrack = builder.updateTrack(header, nowSec + MAX_TIMESTAMP_LEAD_SEC);
+      const liveTrack = deriver.updateTrack(header, nowSec + MAX_TIMESTAMP_LEAD_SEC);
       const totals = liveTrack.getTotals();
       const pointCount = liveTrack.getTrack()?.points.length ?? 0;
       const track = pointCount >= 2 ? liveTrack.getTrack() : null;

@@ -31,9 +31,9 @@ function createPipeline(sport: RecordingHeader['sport'], altitudeSource: Altitud
 
 /**
  * Derives the track from `fixes`, a time-sorted array that grows in place. Each fix is read once, and the result does
- * not depend on how the calls were spaced. A change to what was already read requires a new builder.
+ * not depend on how the calls were spaced. A change to what was already read requires a new deriver.
  */
-export function createTrackBuilder(fixes: readonly StoredFix[]) {
+export function createTrackDeriver(fixes: readonly StoredFix[]) {
   const validatePressure = createPressureValidator();
   const samples: Sample[] = [];
   let readCount = 0;
