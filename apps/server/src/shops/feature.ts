@@ -1,9 +1,8 @@
 import { Router } from 'express';
 import type { Context, Feature } from '../context';
-import { reading } from '../http/handlers';
-import { estimates } from './tables';
+import { createOwnerRouter } from './ownerRouter';
+import { createPortalRouter } from './portalRouter';
 
-export function createShopsFeature({ db }: Context): Feature {
-  const list = reading(db, (account) => account.list(estimates));
-  return { routes: Router().get('/estimates', list) };
+export function createShopsFeature(context: Context): Feature {
+  return { routes: Router().use(createOwnerRouter(context), createPortalRouter(context)) };
 }

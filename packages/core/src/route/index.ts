@@ -1,1 +1,3 @@
 export * from './geometry';
+export * from './totals';
+export * from './validate';

@@ -1,0 +1,2 @@
+export * from './estimateStates';
+export * from './money';
