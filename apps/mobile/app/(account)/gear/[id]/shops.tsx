@@ -1,0 +1,1 @@
+export { GearShopsScreen as default } from '../../../../src/components/shops/GearShopsScreen';

@@ -1,0 +1,1 @@
+export { RenameRouteScreen as default } from '../../../../src/components/routes/RenameRouteScreen';
