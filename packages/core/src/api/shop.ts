@@ -80,21 +80,23 @@ export type LinkedGearDetail = z.infer<typeof linkedGearDetailReply>;
 
 export const MAX_SHOP_WORK_AGE_DAYS = 30;
 
-/** A work order (`service`) or an inspection. `date` is a day in the shop's zone, which `utcOffsetMin` gives. */
-export const shopWorkInput = z
+/** A work order (`service`) or an inspection, as the portal's form holds it. */
+export const shopWorkContent = z
   .strictObject({
-    id: idField,
     kind: serviceRecordRecord.shape.kind,
     partIds: z.array(partIdField).max(100),
     note: serviceFields.note,
     date: serviceFields.date,
-    utcOffsetMin: rangeField(-720, 840).int(),
   })
   .refine(({ kind, note }) => kind === 'service' || note !== '', { path: ['note'], error: 'Describe what you found' })
   .refine(({ kind, note, partIds }) => kind === 'inspection' || note !== '' || partIds.length > 0, {
     path: ['note'],
     error: 'Choose a part or describe the work',
   });
+export type ShopWorkContent = z.infer<typeof shopWorkContent>;
+
+/** `date` is a day in the shop's time zone, which `utcOffsetMin` gives. */
+export const shopWorkInput = shopWorkContent.safeExtend({ id: idField, utcOffsetMin: rangeField(-720, 840).int() });
 export type ShopWorkInput = z.infer<typeof shopWorkInput>;
 
 export const MAX_ESTIMATE_ITEMS = 50;
