@@ -1,2 +1,0 @@
-// SLOT
-export {};
