@@ -40,11 +40,17 @@ describe('POST /routes', () => {
 
   test('puts the route with its elevations in the change feed', async () => {
     const { userId, ...record } = await addRoute(rider);
-    expect((await rider.must('GET', '/changes')).changes).toContainEqual({ collection: 'routes', id: record.id, record });
+    expect((await rider.must('GET', '/changes')).changes).toContainEqual({
+      collection: 'routes',
+      id: record.id,
+      record,
+    });
   });
 
   test('accepts MAX_ROUTE_POINTS points', async () => {
-    expect((await addRoute(rider, 'Long', createRoutePoints(MAX_ROUTE_POINTS))).elevations).toHaveLength(MAX_ROUTE_POINTS);
+    expect((await addRoute(rider, 'Long', createRoutePoints(MAX_ROUTE_POINTS))).elevations).toHaveLength(
+      MAX_ROUTE_POINTS,
+    );
   });
 
   test.each([
@@ -74,7 +80,10 @@ describe('POST /routes', () => {
 describe('PATCH /routes/:id', () => {
   test('a rename keeps the points and totals', async () => {
     const { updatedAt, ...route } = await addRoute(rider);
-    expect(await rider.must('PATCH', `/routes/${route.id}`, { name: 'Renamed' })).toMatchObject({ ...route, name: 'Renamed' });
+    expect(await rider.must('PATCH', `/routes/${route.id}`, { name: 'Renamed' })).toMatchObject({
+      ...route,
+      name: 'Renamed',
+    });
   });
 
   test('a new polyline replaces the elevations and totals', async () => {
@@ -91,10 +100,13 @@ describe('PATCH /routes/:id', () => {
   });
 });
 
-test.each([['GET'], ['PATCH', { name: 'Taken' }], ['DELETE']])('%s of another rider’s route responds 404', async (method, body = undefined) => {
-  const { id } = await addRoute(await server.signUp());
-  expect((await rider.call(method, `/routes/${id}`, body)).status).toBe(404);
-});
+test.each([['GET'], ['PATCH', { name: 'Taken' }], ['DELETE']])(
+  '%s of another rider’s route responds 404',
+  async (method, body = undefined) => {
+    const { id } = await addRoute(await server.signUp());
+    expect((await rider.call(method, `/routes/${id}`, body)).status).toBe(404);
+  },
+);
 
 describe('GET /routes/overview', () => {
   const addRide = () => rider.addActivity({}, trackOfLegs('2024-06-01T08:00:00Z', [{ sec: 600, speedMps: 5 }]));

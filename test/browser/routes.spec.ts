@@ -1,6 +1,5 @@
 import { createDemoTrack } from '../standIns/demoMountain';
 import { addRoute } from '../support/routes';
-import { connectProvider } from './support/connections';
 import { answer, devControl, expect, inspectScreen, press, screen, test } from './support/fixtures';
 
 const LONG_NAME = 'The long way round past the upper lake and down through town';

@@ -38,47 +38,51 @@ async function openHistory(page, gearName) {
   await screen(page).getByText('History', { exact: true }).click();
 }
 
-test('an estimate goes from the portal to the phone, and its approval comes back', { tag: '@check-11' }, async ({ page, rider, server, openWebPage }) => {
-  const shop = await createShop(server);
-  await rider.must('PATCH', '/me', { displayName: 'Sam Rivera' });
-  await rider.addGear({ brand: 'Orbea', model: 'Rallon', year: 2024, startingHours: 45 });
-  await openHistory(page, 'Enduro');
-  await press(page, /^Shops/);
-  await inspectScreen(page, 'shops-empty');
-  await press(page, 'Get a link code');
-  const code = await screen(page).getByTestId('link-code').textContent();
-  await inspectScreen(page, 'shops-code');
+test(
+  'an estimate goes from the portal to the phone, and its approval comes back',
+  { tag: '@check-11' },
+  async ({ page, rider, server, openWebPage }) => {
+    const shop = await createShop(server);
+    await rider.must('PATCH', '/me', { displayName: 'Sam Rivera' });
+    await rider.addGear({ brand: 'Orbea', model: 'Rallon', year: 2024, startingHours: 45 });
+    await openHistory(page, 'Enduro');
+    await press(page, /^Shops/);
+    await inspectScreen(page, 'shops-empty');
+    await press(page, 'Get a link code');
+    const code = await screen(page).getByTestId('link-code').textContent();
+    await inspectScreen(page, 'shops-code');
 
-  const portal = await openWebPage('portal', shop.staff.email);
-  await portal.getByLabel('Link code').fill(code.toLowerCase());
-  await inspectWebPage(portal, 'portal-empty');
-  await clickButton(portal, 'Link');
-  await expect(portal.getByRole('listitem').filter({ hasText: 'Brake pads' })).toContainText('Due');
-  await expect(screen(page).getByText(shop.name)).toBeVisible();
-  await expect(screen(page).getByTestId('link-code')).toBeHidden();
+    const portal = await openWebPage('portal', shop.staff.email);
+    await portal.getByLabel('Link code').fill(code.toLowerCase());
+    await inspectWebPage(portal, 'portal-empty');
+    await clickButton(portal, 'Link');
+    await expect(portal.getByRole('listitem').filter({ hasText: 'Brake pads' })).toContainText('Due');
+    await expect(screen(page).getByText(shop.name)).toBeVisible();
+    await expect(screen(page).getByTestId('link-code')).toBeHidden();
 
-  await portal.getByRole('tab', { name: 'Estimate' }).click();
-  await fillLineItem(portal, 1, 'Brake pads, two pairs', '48,5');
-  await clickButton(portal, 'Add item');
-  await fillLineItem(portal, 2, 'Labor', '35');
-  await inspectWebPage(portal, 'portal-estimate');
-  await publishForm(portal);
-  await expect(portal.getByRole('article')).toContainText('Pending');
+    await portal.getByRole('tab', { name: 'Estimate' }).click();
+    await fillLineItem(portal, 1, 'Brake pads, two pairs', '48,5');
+    await clickButton(portal, 'Add item');
+    await fillLineItem(portal, 2, 'Labor', '35');
+    await inspectWebPage(portal, 'portal-estimate');
+    await publishForm(portal);
+    await expect(portal.getByRole('article')).toContainText('Pending');
 
-  await page.goto('/');
-  await press(page, /1 shop estimate to answer/);
-  await expect(findEstimate(page)).toContainText(/Brake pads, two pairs€48\.50Labor€35\.00Total€83\.50/);
-  await inspectScreen(page, 'estimates-pending');
-  await press(page, 'Approve');
-  await expect(dialog(page)).toContainText('Approve €83.50?');
-  await answer(page, 'Approve');
-  await expect(findEstimate(page)).toContainText('Approved');
-  await expect(findEstimate(page).getByRole('button')).toHaveCount(0);
-  await inspectScreen(page, 'estimates-approved');
+    await page.goto('/');
+    await press(page, /1 shop estimate to answer/);
+    await expect(findEstimate(page)).toContainText(/Brake pads, two pairs€48\.50Labor€35\.00Total€83\.50/);
+    await inspectScreen(page, 'estimates-pending');
+    await press(page, 'Approve');
+    await expect(dialog(page)).toContainText('Approve €83.50?');
+    await answer(page, 'Approve');
+    await expect(findEstimate(page)).toContainText('Approved');
+    await expect(findEstimate(page).getByRole('button')).toHaveCount(0);
+    await inspectScreen(page, 'estimates-approved');
 
-  await expect(portal.getByRole('article')).toContainText('Approved', { timeout: 30_000 });
-  await inspectWebPage(portal, 'portal-approved');
-});
+    await expect(portal.getByRole('article')).toContainText('Approved', { timeout: 30_000 });
+    await inspectWebPage(portal, 'portal-approved');
+  },
+);
 
 test.describe('in the app', () => {
   test('an account without estimates is pointed to Quiver', async ({ page, rider: _rider }) => {
@@ -126,7 +130,12 @@ test.describe('in the app', () => {
   });
 });
 
-test('a work order and an inspection appear in History, and only the work order resets wear', async ({ page, rider, server, openWebPage }) => {
+test('a work order and an inspection appear in History, and only the work order resets wear', async ({
+  page,
+  rider,
+  server,
+  openWebPage,
+}) => {
   const { shop } = await createLinkedBike(server, rider);
   const portal = await openWebPage('portal', shop.staff.email);
   await openPublishForm(portal, 'Work order');
@@ -146,7 +155,13 @@ test('a work order and an inspection appear in History, and only the work order 
   await expectPartWear(page, 'Enduro', 'Chain', '45 of 60 h');
 });
 
-test('revoking a link removes the gear from an open portal', async ({ page, rider, server, openWebPage, expectErrors }) => {
+test('revoking a link removes the gear from an open portal', async ({
+  page,
+  rider,
+  server,
+  openWebPage,
+  expectErrors,
+}) => {
   expectErrors(/404/);
   const { shop, bike } = await createLinkedBike(server, rider);
   const portal = await openWebPage('portal', shop.staff.email);

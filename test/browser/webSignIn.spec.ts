@@ -12,7 +12,9 @@ test('a bad address and a wrong code each say what is wrong', async ({ server, o
   await builder.getByLabel('E-mail address').fill('web@example.com');
   await clickButton(builder, 'Send code');
   await builder.getByLabel('Six-digit code').waitFor();
-  await builder.getByLabel('Six-digit code').fill(server.mailbox.codeFor('web@example.com') === '111111' ? '222222' : '111111');
+  await builder
+    .getByLabel('Six-digit code')
+    .fill(server.mailbox.codeFor('web@example.com') === '111111' ? '222222' : '111111');
   await clickButton(builder, 'Continue');
   await expect(builder.getByRole('alert')).toHaveText('That code is wrong or has expired');
   await inspectWebPage(builder, 'web-sign-in-code');

@@ -57,7 +57,10 @@ test('only the owner can revoke a link', async ({ owner, shop, bike }) => {
 });
 
 test('a shop cannot read an activity of linked gear', async ({ owner, shop, bike }) => {
-  const ride = await owner.addActivity({ gearId: bike.id }, trackOfLegs('2024-06-01T08:00:00Z', [{ sec: 600, speedMps: 5 }]));
+  const ride = await owner.addActivity(
+    { gearId: bike.id },
+    trackOfLegs('2024-06-01T08:00:00Z', [{ sec: 600, speedMps: 5 }]),
+  );
   for (const path of [`/activities/${ride.id}`, `/tracks/${ride.trackRef}`, `/gear/${bike.id}`]) {
     expect([path, (await owner.get(path)).status, (await shop.staff.get(path)).status]).toEqual([path, 200, 404]);
   }
@@ -73,7 +76,14 @@ test('a shop reads exactly the gear’s description, parts and services', async 
   const { id } = await owner.must('POST', '/service-records', { ...service, servicedAt: '2024-05-01T10:00:00Z' });
 
   const { parts, ...detail } = await shop.readGear(bike.id);
-  expect(parts[0]).toEqual({ id: `${bike.id}.brakePads`, kind: 'brakePads', name: null, intervalHours: 40, wearHours: 2, status: 'ok' });
+  expect(parts[0]).toEqual({
+    id: `${bike.id}.brakePads`,
+    kind: 'brakePads',
+    name: null,
+    intervalHours: 40,
+    wearHours: 2,
+    status: 'ok',
+  });
   expect(detail).toEqual({
     id: bike.id,
     type: 'bike',

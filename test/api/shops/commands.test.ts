@@ -42,10 +42,17 @@ test('remove-staff ends the access of an open session', async ({ server, shop })
 });
 
 test('list-shops shows currency, link count and staff', async ({ server, shop, bike: _bike }) => {
-  expect(await runCommand(server, 'list-shops')).toContain(`"${shop.name}" (EUR), 1 linked item, staff: ${shop.staff.email}`);
+  expect(await runCommand(server, 'list-shops')).toContain(
+    `"${shop.name}" (EUR), 1 linked item, staff: ${shop.staff.email}`,
+  );
 });
 
-test('remove-shop deletes links and pending estimates from the owner’s phone', async ({ server, owner, shop, bike }) => {
+test('remove-shop deletes links and pending estimates from the owner’s phone', async ({
+  server,
+  owner,
+  shop,
+  bike,
+}) => {
   await shop.publishEstimate(bike.id);
   const { cursor } = await owner.must('GET', '/changes');
   await runCommand(server, 'remove-shop', shop.name);

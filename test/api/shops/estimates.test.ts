@@ -16,7 +16,10 @@ describe('publishing', () => {
   });
 
   test('the largest estimate has an exact total', async ({ owner, shop, bike }) => {
-    const estimate = await shop.publishEstimate(bike.id, Array(MAX_ESTIMATE_ITEMS).fill({ desc: 'Frame', price: MAX_ITEM_PRICE }));
+    const estimate = await shop.publishEstimate(
+      bike.id,
+      Array(MAX_ESTIMATE_ITEMS).fill({ desc: 'Frame', price: MAX_ITEM_PRICE }),
+    );
     expect((await getEstimate(owner, estimate)).total).toBe(5_000_000_000_000);
   });
 
@@ -28,7 +31,10 @@ describe('publishing', () => {
 
   test('a published estimate cannot be replaced', async ({ owner, shop, bike }) => {
     const estimate = await shop.publishEstimate(bike.id, [{ desc: 'Chain', price: 100 }]);
-    const reply = await shop.staff.post(`/shop/gear/${bike.id}/estimates`, { id: estimate.id, items: [{ desc: 'Chain', price: 900 }] });
+    const reply = await shop.staff.post(`/shop/gear/${bike.id}/estimates`, {
+      id: estimate.id,
+      items: [{ desc: 'Chain', price: 900 }],
+    });
     expect(reply.status).toBe(409);
     expect((await getEstimate(owner, estimate)).total).toBe(100);
   });
@@ -58,7 +64,9 @@ describe('answering', () => {
   test('of 20 answers sent at once, exactly one wins', async ({ owner, shop, bike }) => {
     const estimate = await shop.publishEstimate(bike.id);
     const replies = await Promise.all(
-      Array.from({ length: 20 }, (_, index) => owner.post(`/estimates/${estimate.id}/${index % 2 ? 'approve' : 'decline'}`)),
+      Array.from({ length: 20 }, (_, index) =>
+        owner.post(`/estimates/${estimate.id}/${index % 2 ? 'approve' : 'decline'}`),
+      ),
     );
     expect(replies.map(({ status }) => status).sort()).toEqual([200, ...Array(19).fill(409)]);
     expect(await getEstimate(owner, estimate)).toEqual(replies.find(({ status }) => status === 200).body);

@@ -35,5 +35,6 @@ export const test = base.extend<Fixtures>({
 });
 
 export async function revokeAllLinks(owner: Rider): Promise<void> {
-  for (const { id } of await owner.must<ShopLink[]>('GET', '/shop-links')) await owner.must('DELETE', `/shop-links/${id}`);
+  for (const { id } of await owner.must<ShopLink[]>('GET', '/shop-links'))
+    await owner.must('DELETE', `/shop-links/${id}`);
 }

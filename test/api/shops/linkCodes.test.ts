@@ -57,7 +57,12 @@ test('concurrent wrong codes cannot exceed the attempt limit', async ({ shop }) 
   expect(statuses.sort()).toEqual([...Array(MAX_LINK_ATTEMPTS).fill(404), ...Array(10).fill(429)]);
 });
 
-test('past the limit, even a colleague with the right code is refused', async ({ server, owner, shop, unlinkedBike }) => {
+test('past the limit, even a colleague with the right code is refused', async ({
+  server,
+  owner,
+  shop,
+  unlinkedBike,
+}) => {
   const colleague = await server.signUp();
   await addStaff(server.context.db, shop, [colleague.email]);
   await redeemWrongCodes(shop.staff, MAX_LINK_ATTEMPTS);

@@ -10,7 +10,8 @@ beforeEach(() => void vi.useFakeTimers({ toFake: ['Date'], now: new Date(NOW) })
 afterEach(() => void vi.useRealTimers());
 
 const getChainHours = async (owner, bike) => (await owner.part(bike.id, 'chain')).wearHours;
-const serviceChain = (shop, bike, fields = {}) => shop.publishWork(bike.id, { partIds: [`${bike.id}.chain`], ...fields });
+const serviceChain = (shop, bike, fields = {}) =>
+  shop.publishWork(bike.id, { partIds: [`${bike.id}.chain`], ...fields });
 
 test('a work order reaches the owner’s change feed under the shop’s name', async ({ owner, shop, bike }) => {
   const { id } = await shop.publishWork(bike.id);

@@ -33,7 +33,10 @@ function createWrongCodeError(): HttpError {
 
 /** Consumes `code` and links its gear to `shop`. Returns the gear's id. */
 export async function redeemLinkCode(db: Db, shop: Shop, code: string, secretKey: string): Promise<string> {
-  const matchesCode = and(eq(shopLinkCodes.codeHash, hashLinkCode(secretKey, code)), gt(shopLinkCodes.expiresAt, now()));
+  const matchesCode = and(
+    eq(shopLinkCodes.codeHash, hashLinkCode(secretKey, code)),
+    gt(shopLinkCodes.expiresAt, now()),
+  );
   const [issued] = await db.select().from(shopLinkCodes).where(matchesCode);
   if (!issued) throw createWrongCodeError();
   const { gearId, userId } = issued;

@@ -24,7 +24,11 @@ export function MapToolbar({ editor, hasHiddenHandles }: { editor: PointEditor; 
           </Button>
         )}
         {selectedIndex === null && canCloseLoop && (
-          <Button kind="secondary" icon={mdiVectorPolygon} onClick={() => dispatch({ type: 'insert', index: points.length, point: points[0] })}>
+          <Button
+            kind="secondary"
+            icon={mdiVectorPolygon}
+            onClick={() => dispatch({ type: 'insert', index: points.length, point: points[0] })}
+          >
             Close loop
           </Button>
         )}

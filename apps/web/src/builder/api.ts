@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { routeRecord, routesOverviewReply, type Route, type RouteInput, type RoutesOverview } from '@bikeskilog/core/api';
+import {
+  routeRecord,
+  routesOverviewReply,
+  type Route,
+  type RouteInput,
+  type RoutesOverview,
+} from '@bikeskilog/core/api';
 import { api } from '../shell/api';
 
 /** A write to a route that was deleted elsewhere succeeds without storing anything. */

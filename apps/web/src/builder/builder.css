@@ -132,7 +132,9 @@
   border-radius: 50%;
   background: var(--raised);
   color: var(--text);
-  font: 26px/38px Barlow, sans-serif;
+  font:
+    26px/38px Barlow,
+    sans-serif;
 }
 
 .builder-map.leaflet-container .leaflet-control-zoom .leaflet-disabled {

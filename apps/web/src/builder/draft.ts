@@ -26,7 +26,8 @@ export const createDraftFromRoute = (route: Route): RouteDraft => ({
 
 /** Rejects with a `FileError` if the file does not hold a route that can be saved. */
 export async function createDraftFromFile(file: File): Promise<RouteDraft> {
-  if (file.size > MAX_FILE_BYTES) throw new FileError('tooLarge', `This file is larger than ${MAX_FILE_BYTES / 1e6} MB`);
+  if (file.size > MAX_FILE_BYTES)
+    throw new FileError('tooLarge', `This file is larger than ${MAX_FILE_BYTES / 1e6} MB`);
   const route = readRouteFile(new Uint8Array(await file.arrayBuffer()));
   const points = quantizePoints(route.points);
   const error = findRoutePointsError(points);

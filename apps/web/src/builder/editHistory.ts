@@ -10,7 +10,8 @@ export interface EditHistory {
   future: Points[];
 }
 
-export type PointEdit = { type: 'insert' | 'move'; index: number; point: RoutePoint } | { type: 'remove'; index: number };
+export type PointEdit =
+  { type: 'insert' | 'move'; index: number; point: RoutePoint } | { type: 'remove'; index: number };
 export type HistoryAction = PointEdit | { type: 'undo' } | { type: 'redo' };
 
 export const createHistory = (points: Points): EditHistory => ({ past: [], points, future: [] });
@@ -30,7 +31,9 @@ export function reduceHistory(history: EditHistory, action: HistoryAction): Edit
   const { past, points, future } = history;
   switch (action.type) {
     case 'undo':
-      return past.length === 0 ? history : { past: past.slice(0, -1), points: past.at(-1)!, future: [points, ...future] };
+      return past.length === 0
+        ? history
+        : { past: past.slice(0, -1), points: past.at(-1)!, future: [points, ...future] };
     case 'redo':
       return future.length === 0 ? history : { past: [...past, points], points: future[0], future: future.slice(1) };
     default:

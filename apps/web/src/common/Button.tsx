@@ -24,9 +24,20 @@ export function Button({ kind = 'primary', icon, children, ...buttonProps }: But
 }
 
 /** A round button whose `label` is its tooltip and accessible name. */
-export function IconButton({ kind = 'secondary', icon, label, ...buttonProps }: ButtonProps & { icon: string; label: string }) {
+export function IconButton({
+  kind = 'secondary',
+  icon,
+  label,
+  ...buttonProps
+}: ButtonProps & { icon: string; label: string }) {
   return (
-    <button type="button" className={`button button-${kind} button-round`} aria-label={label} title={label} {...buttonProps}>
+    <button
+      type="button"
+      className={`button button-${kind} button-round`}
+      aria-label={label}
+      title={label}
+      {...buttonProps}
+    >
       <Icon path={icon} />
     </button>
   );

@@ -19,7 +19,10 @@ const openModal = (dialog: HTMLDialogElement | null) => dialog?.showModal();
 
 export function ConfirmProvider({ children }: PropsWithChildren) {
   const [pending, setPending] = useState<(Question & { resolve(isConfirmed: boolean): void }) | null>(null);
-  const confirm = useCallback<Confirm>((question) => new Promise((resolve) => setPending({ ...question, resolve })), []);
+  const confirm = useCallback<Confirm>(
+    (question) => new Promise((resolve) => setPending({ ...question, resolve })),
+    [],
+  );
 
   function resolvePending(isConfirmed: boolean) {
     pending?.resolve(isConfirmed);

@@ -70,7 +70,11 @@ export function TextField({ name, label, multiline, ...inputProps }: TextFieldPr
       <label className="label" htmlFor={id}>
         {label}
       </label>
-      {multiline ? <textarea rows={3} {...controlProps} /> : <input autoComplete="off" {...inputProps} {...controlProps} />}
+      {multiline ? (
+        <textarea rows={3} {...controlProps} />
+      ) : (
+        <input autoComplete="off" {...inputProps} {...controlProps} />
+      )}
       <p id={errorId} role="alert" className="field-error" hidden={!fieldState.error}>
         {fieldState.error?.message}
       </p>

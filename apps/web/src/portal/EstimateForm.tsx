@@ -58,10 +58,21 @@ export function EstimateForm({ gear, currency, onPublished }: EstimateFormProps)
         <fieldset key={field.id} className="line-item" aria-label={`Line ${index + 1}`}>
           <TextField name={`items.${index}.desc`} label={`Item ${index + 1}`} />
           <TextField name={`items.${index}.price`} label={`Price (${currency})`} inputMode="decimal" />
-          <IconButton kind="plain" icon={mdiClose} label="Remove this line" disabled={fields.length === 1} onClick={() => remove(index)} />
+          <IconButton
+            kind="plain"
+            icon={mdiClose}
+            label="Remove this line"
+            disabled={fields.length === 1}
+            onClick={() => remove(index)}
+          />
         </fieldset>
       ))}
-      <Button kind="secondary" icon={mdiPlus} disabled={fields.length >= MAX_ESTIMATE_ITEMS} onClick={() => append(EMPTY_ITEM)}>
+      <Button
+        kind="secondary"
+        icon={mdiPlus}
+        disabled={fields.length >= MAX_ESTIMATE_ITEMS}
+        onClick={() => append(EMPTY_ITEM)}
+      >
         Add item
       </Button>
       <EstimateTotal total={total} currency={currency} />

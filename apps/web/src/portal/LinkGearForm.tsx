@@ -18,7 +18,14 @@ export function LinkGearForm({ onLinked }: { onLinked(gearId: string): void }) {
 
   return (
     <Form form={form} onSubmit={submitCode} className="link-form">
-      <TextField name="code" label="Link code" className="code" placeholder="XXXX-XXXX" autoCapitalize="characters" spellCheck={false} />
+      <TextField
+        name="code"
+        label="Link code"
+        className="code"
+        placeholder="XXXX-XXXX"
+        autoCapitalize="characters"
+        spellCheck={false}
+      />
       <SubmitButton>Link</SubmitButton>
     </Form>
   );

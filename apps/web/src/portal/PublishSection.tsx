@@ -24,7 +24,13 @@ export function PublishSection(props: PublishSectionProps) {
     <Section title="Publish">
       <div role="tablist" aria-label="What to publish" className="tabs">
         {TABS.map((tab) => (
-          <button key={tab.kind} type="button" role="tab" aria-selected={tab === activeTab} onClick={() => setActiveTab(tab)}>
+          <button
+            key={tab.kind}
+            type="button"
+            role="tab"
+            aria-selected={tab === activeTab}
+            onClick={() => setActiveTab(tab)}
+          >
             {tab.label}
           </button>
         ))}
@@ -47,7 +53,13 @@ function PublishPanel({ gear, currency, tab, hidden }: PublishSectionProps & { t
   }
 
   return (
-    <div role="tabpanel" aria-label={tab.label} className="stack" hidden={hidden} onInput={() => setShowsSuccess(false)}>
+    <div
+      role="tabpanel"
+      aria-label={tab.label}
+      className="stack"
+      hidden={hidden}
+      onInput={() => setShowsSuccess(false)}
+    >
       {tab.kind === 'estimate' ? (
         <EstimateForm key={publishedCount} gear={gear} currency={currency} onPublished={handlePublished} />
       ) : (

@@ -37,12 +37,15 @@ export function WorkForm({ gear, kind, onPublished }: WorkFormProps) {
 
   async function submitWork(work: ShopWorkContent) {
     const resetParts = gear.parts.filter((part) => kind === 'service' && work.partIds.includes(part.id));
-    const effect = resetParts.length > 0 ? `resets the wear of: ${resetParts.map(partLabel).join(', ')}` : 'resets no wear';
+    const effect =
+      resetParts.length > 0 ? `resets the wear of: ${resetParts.map(partLabel).join(', ')}` : 'resets no wear';
     const day = work.date === getCurrentDate() ? 'today' : formatDay(work.date, 'long', Date.parse(defaultDate));
     const message = `It is dated ${day} and ${effect}. It cannot be changed afterward.`;
     if (!(await confirm({ title: `Publish this ${labels.noun}?`, message, action: 'Publish' }))) return;
 
-    await publishWithId((id) => publishWork({ ...work, id, gearId: gear.id, utcOffsetMin: getUtcOffsetMin() }).unwrap());
+    await publishWithId((id) =>
+      publishWork({ ...work, id, gearId: gear.id, utcOffsetMin: getUtcOffsetMin() }).unwrap(),
+    );
     onPublished();
   }
 

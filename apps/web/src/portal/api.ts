@@ -11,7 +11,11 @@ import {
 import { api } from '../shell/api';
 
 /** Query options that bring a customer's answer or revocation to an open page. */
-export const POLLING_OPTIONS = { pollingInterval: 10_000, skipPollingIfUnfocused: true, refetchOnMountOrArgChange: true };
+export const POLLING_OPTIONS = {
+  pollingInterval: 10_000,
+  skipPollingIfUnfocused: true,
+  refetchOnMountOrArgChange: true,
+};
 
 export const {
   useGetShopQuery,

@@ -60,7 +60,14 @@ function CodeForm({ email, onBack }: { email: string; onBack(): void }) {
 
   return (
     <Form form={form} onSubmit={signIn}>
-      <TextField name="code" label="Six-digit code" className="code" inputMode="numeric" autoComplete="one-time-code" autoFocus />
+      <TextField
+        name="code"
+        label="Six-digit code"
+        className="code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+      />
       <SubmitButton>Continue</SubmitButton>
       <div className="button-row">
         <Button kind="plain" onClick={onBack}>

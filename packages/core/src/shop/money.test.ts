@@ -35,8 +35,12 @@ test.each([
 
 test('the digits of a formatted price parse to the same amount', () => {
   fc.assert(
-    fc.property(fc.integer({ min: 0, max: MAX_ITEM_PRICE }), fc.constantFrom('EUR', 'JPY', 'KWD', 'HUF'), (price, currency) => {
-      expect(parseMoney(formatMoney(price, currency).replace(/[^\d.]/g, ''), currency)).toBe(price);
-    }),
+    fc.property(
+      fc.integer({ min: 0, max: MAX_ITEM_PRICE }),
+      fc.constantFrom('EUR', 'JPY', 'KWD', 'HUF'),
+      (price, currency) => {
+        expect(parseMoney(formatMoney(price, currency).replace(/[^\d.]/g, ''), currency)).toBe(price);
+      },
+    ),
   );
 });

@@ -31,7 +31,14 @@ function RenameRouteForm({ route }: { route: Route }) {
 
   return (
     <Screen title="Rename route" footer={<Button label="Save" busy={saveName.busy} onPress={saveName.run} />}>
-      <TextField control={control} name="name" label="Name" autoFocus returnKeyType="done" onSubmitEditing={saveName.run} />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={saveName.run}
+      />
     </Screen>
   );
 }

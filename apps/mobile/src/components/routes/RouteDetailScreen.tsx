@@ -26,7 +26,11 @@ function RouteDetail({ route }: { route: Route }) {
   const points = useMemo(() => decodeRoutePoints({ polyline, elevations }), [polyline, elevations]);
 
   const exportGpx = useAction(() =>
-    share({ name: `${sanitizeFileName(name)}.gpx`, mimeType: MIME_TYPES.gpx, content: writeRouteGpx({ name, points }) }),
+    share({
+      name: `${sanitizeFileName(name)}.gpx`,
+      mimeType: MIME_TYPES.gpx,
+      content: writeRouteGpx({ name, points }),
+    }),
   );
 
   return (

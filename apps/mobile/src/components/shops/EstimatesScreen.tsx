@@ -14,7 +14,10 @@ export function EstimatesScreen() {
 
   return (
     <Screen title="Shop Estimates" refresh={refresh}>
-      <EstimateSection title="Waiting for your answer" estimates={estimates.filter(({ state }) => state === 'pending')} />
+      <EstimateSection
+        title="Waiting for your answer"
+        estimates={estimates.filter(({ state }) => state === 'pending')}
+      />
       <EstimateSection title="Answered" estimates={estimates.filter(({ state }) => state !== 'pending')} />
       {estimates.length === 0 && (
         <WhenLoaded>

@@ -7,7 +7,20 @@ import { useAccount, useAppSelector, useFormat, useRecord, useRecords } from '..
 import { useAction } from '../../hooks/useAction';
 import { useRefresh } from '../../hooks/useRefresh';
 import { revokeShopLink } from '../../store/writes/shops';
-import { Button, Card, EmptyState, Group, Hint, IconTile, MissingScreen, Row, Screen, Section, Text, useDialog } from '../common';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Group,
+  Hint,
+  IconTile,
+  MissingScreen,
+  Row,
+  Screen,
+  Section,
+  Text,
+  useDialog,
+} from '../common';
 import { useLinkCode } from './useLinkCode';
 
 export function GearShopsScreen() {

@@ -17,7 +17,11 @@ export type EstimateAnswer = 'approve' | 'decline';
  * Bypasses the write queue, because an answer commits the rider to a price and must not be delivered later by surprise.
  * Refreshes the estimate after any response, including the 409 for one that is no longer pending.
  */
-export async function answerEstimate({ api, sync }: Account, estimateId: string, answer: EstimateAnswer): Promise<void> {
+export async function answerEstimate(
+  { api, sync }: Account,
+  estimateId: string,
+  answer: EstimateAnswer,
+): Promise<void> {
   try {
     await api.send('POST', `/estimates/${estimateId}/${answer}`);
   } catch (error) {

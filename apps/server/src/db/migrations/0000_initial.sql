@@ -181,11 +181,20 @@ CREATE TABLE "estimates" (
 	"gear_id" text NOT NULL,
 	"shop_name" text NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
+	"shop_id" text,
 	"items" jsonb NOT NULL,
-	"total" integer NOT NULL,
+	"total" bigint NOT NULL,
 	"currency" text NOT NULL,
 	"state" text NOT NULL,
 	"responded_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "shop_link_codes" (
+	"gear_id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "shop_link_codes_codeHash_unique" UNIQUE("code_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "shop_links" (
@@ -193,7 +202,21 @@ CREATE TABLE "shop_links" (
 	"user_id" text NOT NULL,
 	"gear_id" text NOT NULL,
 	"shop_name" text NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp with time zone NOT NULL,
+	"shop_id" text NOT NULL,
+	"last_event_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shop_staff" (
+	"email" text PRIMARY KEY NOT NULL,
+	"shop_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shops" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"currency" text NOT NULL,
+	CONSTRAINT "shops_name_unique" UNIQUE("name")
 );
 --> statement-breakpoint
 CREATE TABLE "suspension_setups" (
@@ -254,8 +277,13 @@ ALTER TABLE "service_records" ADD CONSTRAINT "service_records_user_id_users_id_f
 ALTER TABLE "service_records" ADD CONSTRAINT "service_records_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "estimates" ADD CONSTRAINT "estimates_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shop_link_codes" ADD CONSTRAINT "shop_link_codes_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shop_link_codes" ADD CONSTRAINT "shop_link_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_links" ADD CONSTRAINT "shop_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_links" ADD CONSTRAINT "shop_links_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shop_links" ADD CONSTRAINT "shop_links_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shop_staff" ADD CONSTRAINT "shop_staff_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspension_setups" ADD CONSTRAINT "suspension_setups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspension_setups" ADD CONSTRAINT "suspension_setups_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ride_bounds" ADD CONSTRAINT "ride_bounds_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -284,8 +312,10 @@ CREATE INDEX "service_records_user_id_index" ON "service_records" USING btree ("
 CREATE INDEX "service_records_gear_id_index" ON "service_records" USING btree ("gear_id");--> statement-breakpoint
 CREATE INDEX "estimates_user_id_index" ON "estimates" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "estimates_gear_id_index" ON "estimates" USING btree ("gear_id");--> statement-breakpoint
+CREATE INDEX "shop_link_codes_user_id_index" ON "shop_link_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "shop_links_user_id_index" ON "shop_links" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "shop_links_gear_id_index" ON "shop_links" USING btree ("gear_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "shop_links_gear_id_shop_id_index" ON "shop_links" USING btree ("gear_id","shop_id");--> statement-breakpoint
+CREATE INDEX "shop_links_shop_id_last_event_at_index" ON "shop_links" USING btree ("shop_id","last_event_at");--> statement-breakpoint
 CREATE INDEX "suspension_setups_user_id_index" ON "suspension_setups" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "suspension_setups_gear_id_index" ON "suspension_setups" USING btree ("gear_id");--> statement-breakpoint
 CREATE INDEX "ride_bounds_user_id_index" ON "ride_bounds" USING btree ("user_id");--> statement-breakpoint

@@ -18,7 +18,11 @@ export function createHandle(position: LatLng, index: number, options: HandleOpt
   const isSelected = index === options.selectedIndex;
   const className = `route-handle ${index === 0 ? 'is-start' : ''} ${isSelected ? 'is-selected' : ''}`;
   // Without `iconSize`, the style sheet sets the size, which depends on the pointing device.
-  const handle = marker(position, { icon: divIcon({ className, iconSize: undefined }), draggable: true, keyboard: false });
+  const handle = marker(position, {
+    icon: divIcon({ className, iconSize: undefined }),
+    draggable: true,
+    keyboard: false,
+  });
   const createMoveEdit = (): PointEdit => ({ type: 'move', index, point: toRoutePoint(handle.getLatLng()) });
   return handle
     .on('click', () => options.selectPoint(isSelected ? null : index))

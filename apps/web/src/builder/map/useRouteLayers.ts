@@ -20,7 +20,8 @@ export function useRouteLayers(map: LeafletMap, editor: PointEditor) {
   const hasHiddenHandles = visibleIndexes.length > MAX_VISIBLE_HANDLES;
 
   useEffect(() => {
-    const appendPoint = (position: LatLng) => dispatch({ type: 'insert', index: points.length, point: toRoutePoint(position) });
+    const appendPoint = (position: LatLng) =>
+      dispatch({ type: 'insert', index: points.length, point: toRoutePoint(position) });
     const handlers: LeafletEventHandlerFnMap = {
       moveend: () => setBounds(map.getBounds()),
       click: (event) => (selectedIndex === null ? appendPoint(event.latlng) : selectPoint(null)),
