@@ -1,26 +1,28 @@
+import { ShownError } from '@bikeskilog/mobile/src/lib/errorText';
 import type { SharedFile, WebBrowser } from '@bikeskilog/mobile/src/lib/services/base';
 
-/** A pop-up window plays the phone's in-app browser. The page at `returnUrl` announces where it landed. */
+/** A pop-up window stands in for the phone's in-app browser. The page at `returnUrl` posts its URL to the opener. */
 export const popupBrowser: WebBrowser = {
   returnUrl: `${location.origin}/connected.html`,
   open: async (url) => void window.open(url, '_blank', 'noopener'),
 
-  signIn: (url) =>
-    new Promise((resolve) => {
-      const channel = new BroadcastChannel('sign-in');
-      const finish = (landedAt: string | null) => {
-        channel.close();
-        resolve(landedAt);
+  signIn(url) {
+    const popup = window.open(url, '_blank', 'width=420,height=640');
+    if (!popup) return Promise.reject(new ShownError('Allow pop-ups for this page, then try again'));
+    return new Promise((resolve) => {
+      const finishSignIn = (resultUrl: string | null) => {
+        clearInterval(closeCheckTimer);
+        window.removeEventListener('message', handleMessage);
+        popup.close();
+        resolve(resultUrl);
       };
-      channel.onmessage = (event: MessageEvent<string>) => finish(event.data);
-      const popup = window.open(url, 'sign-in', 'width=420,height=640');
-      const watch = setInterval(() => {
-        if (popup && !popup.closed) return;
-        clearInterval(watch);
-        // Our server's pages cut the link to their opener, which reads as closed just before the landing.
-        setTimeout(finish, 3000, null);
-      }, 250);
-    }),
+      const handleMessage = (event: MessageEvent<string>) => {
+        if (event.source === popup && event.origin === location.origin) finishSignIn(event.data);
+      };
+      const closeCheckTimer = setInterval(() => popup.closed && finishSignIn(null), 250);
+      window.addEventListener('message', handleMessage);
+    });
+  },
 };
 
 export async function download({ name, mimeType, content }: SharedFile): Promise<void> {

@@ -1,8 +1,8 @@
 <!doctype html>
 <html lang="en">
   <title>Back to Bike Ski Log</title>
+  <link rel="icon" href="data:," />
   <script>
-    new BroadcastChannel('sign-in').postMessage(location.href);
-    window.close();
+    window.opener.postMessage(location.href, location.origin);
   </script>
 </html>

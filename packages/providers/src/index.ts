@@ -1,5 +1,10 @@
-import type { ProviderName } from '@bikeskilog/core/api';
-
-export interface ActivityProvider {
-  name: ProviderName;
-}
+export * from './backoff';
+export * from './errors';
+export * from './garmin/provider';
+export { MAX_RESPONSE_BYTES } from './http';
+export * from './karoo/provider';
+export * from './rwgps/provider';
+export * from './strava/provider';
+export * from './types';
+export * from './wahoo/provider';
+export { isEqualSecret } from './webhooks';

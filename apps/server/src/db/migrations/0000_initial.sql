@@ -91,7 +91,69 @@ CREATE TABLE "connections" (
 	"user_id" text NOT NULL,
 	"provider" text NOT NULL,
 	"state" text NOT NULL,
-	"last_sync_at" timestamp with time zone
+	"last_sync_at" timestamp with time zone,
+	"error_kind" text,
+	"import_status" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "provider_authorizations" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"provider" text NOT NULL,
+	"return_url" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "provider_credentials" (
+	"id" text PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"provider_user_id" text NOT NULL,
+	"encrypted_tokens" "bytea" NOT NULL,
+	"revoke_attempt_count" integer DEFAULT 0 NOT NULL,
+	"revoke_retry_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "provider_imports" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "provider_imports_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"sync_id" text NOT NULL,
+	"external_id" text NOT NULL,
+	"variant" text NOT NULL,
+	"encrypted_payload" "bytea",
+	"status" text DEFAULT 'pending' NOT NULL,
+	"error_kind" text,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"retry_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "provider_rate_limits" (
+	"provider" text PRIMARY KEY NOT NULL,
+	"reset_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "provider_syncs" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"provider" text NOT NULL,
+	"provider_user_id" text NOT NULL,
+	"credential_id" text,
+	"connected_at" timestamp with time zone NOT NULL,
+	"last_poll_at" timestamp with time zone,
+	"next_poll_at" timestamp with time zone NOT NULL,
+	"is_history_requested" boolean DEFAULT false NOT NULL,
+	"history_page_number" integer,
+	"error_kind" text,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"retry_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "route_deliveries" (
+	"route_id" text NOT NULL,
+	"provider" text NOT NULL,
+	"provider_user_id" text NOT NULL,
+	"remote_id" text,
+	"route_updated_at" timestamp with time zone,
+	"locked_until" timestamp with time zone,
+	CONSTRAINT "route_deliveries_route_id_provider_provider_user_id_pk" PRIMARY KEY("route_id","provider","provider_user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "gear" (
@@ -267,6 +329,11 @@ ALTER TABLE "tracks" ADD CONSTRAINT "tracks_id_activity_copies_id_fk" FOREIGN KE
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "provider_authorizations" ADD CONSTRAINT "provider_authorizations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "provider_imports" ADD CONSTRAINT "provider_imports_sync_id_provider_syncs_id_fk" FOREIGN KEY ("sync_id") REFERENCES "public"."provider_syncs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "provider_syncs" ADD CONSTRAINT "provider_syncs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "provider_syncs" ADD CONSTRAINT "provider_syncs_credential_id_provider_credentials_id_fk" FOREIGN KEY ("credential_id") REFERENCES "public"."provider_credentials"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "route_deliveries" ADD CONSTRAINT "route_deliveries_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gear" ADD CONSTRAINT "gear_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parts" ADD CONSTRAINT "parts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parts" ADD CONSTRAINT "parts_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -301,6 +368,11 @@ CREATE INDEX "activity_copies_activity_id_index" ON "activity_copies" USING btre
 CREATE INDEX "tracks_user_id_index" ON "tracks" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "connections_user_id_provider_index" ON "connections" USING btree ("user_id","provider");--> statement-breakpoint
+CREATE UNIQUE INDEX "provider_imports_sync_id_external_id_variant_index" ON "provider_imports" USING btree ("sync_id","external_id","variant");--> statement-breakpoint
+CREATE INDEX "provider_imports_sync_id_id_index" ON "provider_imports" USING btree ("sync_id","id") WHERE status = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "provider_syncs_user_id_provider_index" ON "provider_syncs" USING btree ("user_id","provider");--> statement-breakpoint
+CREATE INDEX "provider_syncs_provider_provider_user_id_index" ON "provider_syncs" USING btree ("provider","provider_user_id");--> statement-breakpoint
+CREATE INDEX "provider_syncs_credential_id_index" ON "provider_syncs" USING btree ("credential_id");--> statement-breakpoint
 CREATE INDEX "gear_user_id_index" ON "gear" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "parts_user_id_index" ON "parts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "parts_gear_id_index" ON "parts" USING btree ("gear_id");--> statement-breakpoint

@@ -1,0 +1,1 @@
+export { redirectSignInReturn as redirectSystemPath } from '../src/components/connections/returnLink';
