@@ -1,12 +1,9 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { LatLon } from '@bikeskilog/core/geo';
+import type { IndexRange } from '../../lib/map/trackLine';
 import type { Observable } from '../../lib/observable';
 
-/** From one index of the line to another, both included. */
-export interface IndexRange {
-  startIdx: number;
-  endIdx: number;
-}
+export type { IndexRange };
 
 export interface TrackMapProps {
   /** What a screen reader says, such as "Map of this ride". */

@@ -1,0 +1,37 @@
+import type { TileAddress, TileSource } from '@bikeskilog/core/tiles';
+
+/** A vector tile is a protobuf list of layers, so concatenated tiles are one tile with the layers of all. */
+function concatenateTiles(tiles: Uint8Array[]): Uint8Array {
+  const combined = new Uint8Array(tiles.reduce((length, tile) => length + tile.length, 0));
+  let offset = 0;
+  for (const tile of tiles) {
+    combined.set(tile, offset);
+    offset += tile.length;
+  }
+  return combined;
+}
+
+/** Overlays `sources`, such as a base map and its contours. A source that fails is skipped and passed to `onError`. */
+export function combineTileSources(sources: TileSource[], onError: (error: unknown) => void): TileSource {
+  return {
+    async getTile(address: TileAddress) {
+      const results = await Promise.all(sources.map((source) => source.getTile(address).catch(onError)));
+      const tiles = results.filter((result) => result instanceof Uint8Array);
+      return tiles.length > 1 ? concatenateTiles(tiles) : (tiles[0] ?? null);
+    },
+  };
+}
+
+/** Calls `openSource` when the first tile is requested, and again after it has failed. */
+export function openLazily(openSource: () => Promise<TileSource>): TileSource {
+  let opening: Promise<TileSource> | undefined;
+  return {
+    async getTile(address) {
+      opening ??= openSource().catch((error: unknown) => {
+        opening = undefined;
+        throw error;
+      });
+      return (await opening).getTile(address);
+    },
+  };
+}
