@@ -1,4 +1,4 @@
-import type { CloudProviderName } from '@bikeskilog/core/api';
+import type { ProviderName } from '@bikeskilog/core/api';
 import { SOURCE_LABELS } from '@bikeskilog/core/format';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
@@ -7,7 +7,7 @@ import { useDialog, useToast } from '../common';
 /** Removing a long history recomputes every activity that another source also has. */
 const DISCONNECT_TIMEOUT_MS = 60_000;
 
-export function useDisconnect(provider: CloudProviderName) {
+export function useDisconnect(provider: ProviderName) {
   const { api, sync } = useAccount();
   const { ask } = useDialog();
   const showToast = useToast();
@@ -25,6 +25,8 @@ export function useDisconnect(provider: CloudProviderName) {
       cancel: 'Stay connected',
     });
     if (!activities) return;
+    // Uploads queued activities first, so that a removal includes them.
+    await sync.now();
     await api.send('DELETE', `/connections/${provider}?activities=${activities}`, { timeoutMs: DISCONNECT_TIMEOUT_MS });
     await sync.now();
     showToast(`${label} is disconnected`);
