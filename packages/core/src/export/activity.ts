@@ -5,7 +5,7 @@ import { SPORT_LABELS } from '../format/labels';
 import type { Track } from '../track';
 import { writeFit } from './fit';
 import { writeGpx } from './gpx';
-import { sanitizeFileName } from './text';
+import { sanitizeFileName } from './fileName';
 
 export const MIME_TYPES = { gpx: 'application/gpx+xml', fit: 'application/vnd.ant.fit' } as const;
 export type ExportFormat = keyof typeof MIME_TYPES;

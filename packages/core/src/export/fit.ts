@@ -2,7 +2,7 @@ import { distanceM } from '../geo';
 import { measureRoute, type RoutePoint, type Track, type TrackPoint } from '../track';
 import { getDeviceScale } from '../track/deviceTotals';
 import { createMeasurement, getMeasuredTotals } from '../track/measure';
-import { encodeFitFile, encodeMessages } from './fitEncoder';
+import { encodeFitFile, encodeMessages } from '../fit/encoder';
 import {
   DEVELOPMENT_MANUFACTURER,
   EVENT_TYPES,
@@ -12,7 +12,7 @@ import {
   MESSAGES,
   SPORTS,
   SUB_SPORTS,
-} from './fitProfile';
+} from '../fit/profile';
 import { splitAtPauses } from './sections';
 import { APP_NAME, type ActivityDetails, type RouteDetails } from './types';
 
@@ -23,7 +23,7 @@ const DEFAULT_COURSE_TIME = '2020-01-01T00:00:00Z';
 function createRecord(point: RoutePoint & Pick<TrackPoint, 'speed' | 'cadence'>, timestamp: number, distanceM: number) {
   const { lat, lon, ele, speed, cadence } = point;
   // A longitude of +180 overflows the field.
-  return { timestamp, lat, lon: lon === 180 ? -180 : lon, ele, speed, cadence, distanceM };
+  return { timestamp, lat, lon: lon === 180 ? -180 : lon, ele: ele ?? undefined, speed, cadence, distanceM };
 }
 type FitRecord = ReturnType<typeof createRecord>;
 
@@ -75,14 +75,14 @@ export function writeFit(track: Track, details: ActivityDetails): Uint8Array<Arr
   const { startTime, timestamp, eventType } = lap;
   const timerSec = lap.elapsedSec - pausedSec;
   const summary = { ...lap, ...sport, timerSec, movingSec, distanceM, climbM, descentM };
-  const localTimestamp = details.utcOffsetMin === undefined ? null : timestamp + details.utcOffsetMin * 60;
+  const localTimestamp = details.utcOffsetMin === undefined ? undefined : timestamp + details.utcOffsetMin * 60;
 
   return encodeFitFile([
     encodeFileId(FILE_TYPES.activity, startTime),
     ...(altitudeSource === 'barometer'
       ? [encodeMessages(MESSAGES.deviceInfo, [{ timestamp: startTime, ...LOCAL_BAROMETER }])]
       : []),
-    encodeMessages(MESSAGES.sport, [{ ...sport, name: details.name }]),
+    encodeMessages(MESSAGES.sport, [{ ...sport, name: details.name ?? undefined }]),
     ...splitAtPauses(track).flatMap(({ startIdx, endIdx }) => encodeTimedRecords(records.slice(startIdx, endIdx + 1))),
     encodeMessages(MESSAGES.lap, [summary]),
     encodeMessages(MESSAGES.session, [{ ...summary, event: EVENTS.session, firstLapIndex: 0, lapCount: 1 }]),
@@ -105,10 +105,11 @@ export function writeRouteFit({
     records.push(createRecord(points[i], records[i - 1].timestamp + stepSec, records[i - 1].distanceM + stepM));
   }
   const lap = createLap(records);
+  const { distanceM: lengthM, climbM } = measureRoute(points);
   return encodeFitFile([
     encodeFileId(FILE_TYPES.course, lap.startTime),
     encodeMessages(MESSAGES.course, [{ sport: SPORTS.ride, name }]),
-    encodeMessages(MESSAGES.lap, [{ ...lap, timerSec: lap.elapsedSec, ...measureRoute(points) }]),
+    encodeMessages(MESSAGES.lap, [{ ...lap, timerSec: lap.elapsedSec, distanceM: lengthM, climbM: climbM ?? undefined }]),
     ...encodeTimedRecords(records),
   ]);
 }

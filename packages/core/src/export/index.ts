@@ -1,5 +1,5 @@
 export * from './activity';
 export * from './fit';
 export * from './gpx';
-export { sanitizeFileName } from './text';
+export { sanitizeFileName } from './fileName';
 export type { ActivityDetails, RouteDetails } from './types';

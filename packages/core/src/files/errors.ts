@@ -15,8 +15,5 @@ export class FileError extends Error {
   }
 }
 
-export function assertPointCount(pointCount: number): void {
-  if (pointCount > MAX_TRACK_POINTS) {
-    throw new FileError('tooLarge', `The file has more than ${MAX_TRACK_POINTS.toLocaleString('en-US')} points`);
-  }
-}
+export const createPointLimitError = (): FileError =>
+  new FileError('tooLarge', `The file has more than ${MAX_TRACK_POINTS.toLocaleString('en-US')} points`);

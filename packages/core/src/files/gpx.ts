@@ -1,6 +1,6 @@
-import type { RawPoint } from '../track';
+import { MAX_TRACK_POINTS, type RawPoint } from '../track';
 import { isBarometricDevice } from './devices';
-import { assertPointCount } from './errors';
+import { createPointLimitError } from './errors';
 import { parseSport } from './sports';
 import type { ParsedFile, ParsedSession } from './types';
 import { parseNumber, parseTime, type XmlReader } from './xml';
@@ -35,7 +35,7 @@ export function createGpxReader(): XmlReader {
 
   const openElement: XmlReader['openElement'] = (name, attributes) => {
     if (name === 'trkpt' || name === 'rtept') {
-      assertPointCount(++pointCount);
+      if (++pointCount > MAX_TRACK_POINTS) throw createPointLimitError();
       point = { t: NaN, lat: parseNumber(attributes.lat), lon: parseNumber(attributes.lon), ele: null };
       if (name === 'trkpt') addTrackPoint(point);
       else routePoints.push(point);

@@ -1,8 +1,8 @@
 import { Gunzip, strFromU8 } from 'fflate';
-import { inflateWithLimit } from '../track/inflate';
+import { inflateWithLimit } from '../bytes';
+import { hasFitHeader } from '../fit/decoder';
 import { FileError, MAX_FILE_BYTES, MAX_UNPACKED_FILE_BYTES } from './errors';
 import { parseFit } from './fit';
-import { hasFitHeader } from './fitFraming';
 import { createGpxReader } from './gpx';
 import { createTcxReader } from './tcx';
 import type { ParsedFile } from './types';

@@ -74,6 +74,11 @@ function isUntimedLine(sessions: ParsedSession[], track: Track | null): boolean 
   return points.length > 1 && new Set(points.map(({ t }) => t).filter(isRecordedTime)).size <= 1;
 }
 
+/** False for a receiver that lay beside a trainer, or had no fix for most of the time: its track would hide wear. */
+function isRepresentative(measured: ActivityTotals, stated: ActivityTotals | null): boolean {
+  return !stated?.distanceM || (measured.movingSec > 0 && measured.elapsedSec >= stated.movingSec / 2);
+}
+
 /** Reads a FIT, GPX or TCX recording, gzipped or not. Throws only `FileError`. */
 export function readActivityFile(bytes: Uint8Array, options: ReadActivityOptions = {}): ActivityFile {
   const file = parseFile(bytes);
@@ -90,8 +95,7 @@ export function readActivityFile(bytes: Uint8Array, options: ReadActivityOptions
     throw new FileError('route', 'This is a route, not a recording: its points have no times');
   }
   const measured = track && analyzeTrack(track, { sport: sport ?? 'ride' }).totals;
-  // A receiver that is left on beside a trainer records a track that never moves.
-  if (setting === 'outdoor' && measured && (measured.movingSec > 0 || !stated?.distanceM)) {
+  if (setting === 'outdoor' && measured && isRepresentative(measured, stated)) {
     return { ...description, track, totals: measured };
   }
   const totals = stated ?? measured;

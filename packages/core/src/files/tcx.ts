@@ -1,12 +1,12 @@
-import type { RawPoint } from '../track';
+import { MAX_TRACK_POINTS, type RawPoint } from '../track';
 import { isBarometricDevice } from './devices';
-import { assertPointCount } from './errors';
-import type { ParsedFile, ParsedSession, StatedTotals } from './types';
+import { createPointLimitError } from './errors';
+import type { ParsedFile, ParsedSession } from './types';
 import { parseNumber, parseTime, type XmlReader } from './xml';
 
-function createSession(sportLabel: string): ParsedSession & { totals: StatedTotals } {
-  const totals = { startSec: NaN, elapsedSec: NaN, movingSec: 0, distanceM: 0, climbM: NaN, descentM: NaN };
-  return { sportLabel, pointGroups: [[]], totals };
+function createSession(sportLabel: string) {
+  const pointGroups: RawPoint[][] = [[]];
+  return { sportLabel, pointGroups, totals: { startSec: NaN, movingSec: 0, distanceM: 0 } };
 }
 
 function setPointField(point: RawPoint, name: string, text: string): void {
@@ -31,7 +31,7 @@ export function createTcxReader(): XmlReader {
 
   const openElement: XmlReader['openElement'] = (name, attributes) => {
     if (name === 'trackpoint') {
-      assertPointCount(++pointCount);
+      if (++pointCount > MAX_TRACK_POINTS) throw createPointLimitError();
       point = { t: NaN, lat: NaN, lon: NaN, ele: null };
       session.pointGroups.at(-1)?.push(point);
     } else if (name === 'track') {

@@ -20,14 +20,14 @@ export interface RouteFile {
   points: (LatLon & { ele: number | null })[];
 }
 
-/** The totals that a device stored. NaN marks an absent value. */
+/** The totals that a device stored, not yet validated. */
 export interface StatedTotals {
-  startSec: number;
-  elapsedSec: number;
-  movingSec: number;
-  distanceM: number;
-  climbM: number;
-  descentM: number;
+  startSec?: number;
+  elapsedSec?: number;
+  movingSec?: number;
+  distanceM?: number;
+  climbM?: number;
+  descentM?: number;
 }
 
 /** A part of a file with one sport: a FIT session, a TCX activity or a GPX track. */

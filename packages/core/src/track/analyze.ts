@@ -4,6 +4,7 @@ import { getDeviceScale, UNIT_SCALE } from './deviceTotals';
 import { createMeasurement, getMeasuredTotals } from './measure';
 import { createProfile } from './profile';
 import { findSegments } from './segments';
+import { findTopSpeedMps } from './speed';
 import { findTimeRange, sliceTrack } from './trim';
 import type { AnalysisOptions, Segment, SegmentKind, Track, TrackAnalysis, TrackProfile } from './types';
 
@@ -59,6 +60,6 @@ export function analyzeTrack(track: Track, { sport, flips = [], trim }: Analysis
     lastIdx,
     profile,
     highPointM: profile.eleM && findMaximum(profile.eleM, keptRange),
-    topSpeedMps: findMaximum(profile.speedMps, keptRange),
+    topSpeedMps: findTopSpeedMps(kept, profile.speedMps.subarray(firstIdx, lastIdx + 1)),
   };
 }

@@ -1,5 +1,5 @@
 import { deflateSync, Inflate } from 'fflate';
-import { inflateWithLimit } from './inflate';
+import { inflateWithLimit } from '../bytes';
 import { FIELD_FORMATS, MAX_TRACK_POINTS } from './point';
 import type { Track, TrackPoint } from './types';
 

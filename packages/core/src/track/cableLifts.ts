@@ -1,7 +1,8 @@
 import type { Sport } from '../api';
 import { distanceM } from '../geo';
 import { findIndexAtLeast, getChange, type IndexRange, type Measurement } from './columns';
-import type { TrackPoint } from './types';
+import { findLargestRise } from './slopes';
+import type { Segment, TrackPoint } from './types';
 
 const SAMPLE_SEC = 5;
 /** Path and speed are taken over strides of several samples, which hides position jitter. */
@@ -21,10 +22,21 @@ const MAX_SPEED_VARIATION = 0.25;
 const MAX_BREAK_SAMPLES = 120 / SAMPLE_SEC;
 const MAX_BREAK_DROP_M = 10;
 const MIN_LIFT_SAMPLES = 90 / SAMPLE_SEC;
+/** The ends of a lift rise at no less than this share of its mean rate. */
+const MIN_END_ASCENT_SHARE = 0.1;
 
 /** An e-bike can climb straight and steady at over 0.5 m/s, so a lift on a ride must sustain more. */
 const MIN_RIDE_ASCENT_MPS = 0.7;
 const RIDE_ASCENT_SEC = 120;
+const MIN_WINDING_RIDE_MEAN_ASCENT_MPS = 0.6;
+const MIN_STRAIGHT_RIDE_MEAN_ASCENT_MPS = 0.35;
+/** A cable stays within this share of its length from the line between its stations. */
+const MAX_LINE_DEVIATION = 0.06;
+/** Roads and trails do not climb this far and this steeply in one line, which identifies a slow lift on a ride. */
+const CABLE_ONLY_LINES = [
+  { minRiseM: 100, minGrade: 0.22 },
+  { minRiseM: 200, minGrade: 0.15 },
+];
 
 /** A section at one sample every `SAMPLE_SEC`, interpolated across gaps. */
 interface Samples {
@@ -100,7 +112,15 @@ function joinLiftWindows(samples: Samples): IndexRange[] {
   return ranges.filter(({ startIdx, endIdx }) => endIdx - startIdx >= MIN_LIFT_SAMPLES);
 }
 
-function exceedsPedaledAscent({ heightM }: Samples, { startIdx, endIdx }: IndexRange): boolean {
+/** Removes the queue, the approach and the exit, which the first and last windows can include. */
+function trimToAscent({ steps, elevation }: Measurement, range: IndexRange): IndexRange {
+  const { timeSec } = steps;
+  const { heightM } = elevation;
+  const minAscentMps = (MIN_END_ASCENT_SHARE * getChange(heightM, range)) / getChange(timeSec, range);
+  return findLargestRise((i) => heightM[i] - minAscentMps * timeSec[i], range);
+}
+
+function containsFastWindow({ heightM }: Samples, { startIdx, endIdx }: IndexRange): boolean {
   const sampleCount = RIDE_ASCENT_SEC / SAMPLE_SEC;
   for (let i = startIdx; i + sampleCount <= endIdx; i++) {
     if (heightM[i + sampleCount] - heightM[i] >= MIN_RIDE_ASCENT_MPS * RIDE_ASCENT_SEC) return true;
@@ -108,16 +128,46 @@ function exceedsPedaledAscent({ heightM }: Samples, { startIdx, endIdx }: IndexR
   return false;
 }
 
-/** Finds the chairlifts, gondolas and tows in `section`. A range can include up to a window of approach and exit. */
-export function findCableLifts(measurement: Measurement, section: IndexRange): IndexRange[] {
+/** The length of the line between the ends of `range`, and the farthest that any of its points lies from that line. */
+function measureLine({ eastM, northM }: Measurement['steps'], range: IndexRange) {
+  const [lineEastM, lineNorthM] = [getChange(eastM, range), getChange(northM, range)];
+  const lengthM = Math.hypot(lineEastM, lineNorthM);
+  let deviationM = 0;
+  for (let i = range.startIdx + 1; i < range.endIdx; i++) {
+    const crossProduct =
+      (eastM[i] - eastM[range.startIdx]) * lineNorthM - (northM[i] - northM[range.startIdx]) * lineEastM;
+    deviationM = Math.max(deviationM, Math.abs(crossProduct) / lengthM);
+  }
+  return { lengthM, deviationM };
+}
+
+/** A fast window alone can be a GPS altitude error in a pedaled climb, so the whole range must support it. */
+function isLiftOnRide({ steps, movement, elevation }: Measurement, range: IndexRange, hasFastWindow: boolean): boolean {
+  const riseM = getChange(elevation.heightM, range);
+  const meanAscentMps = riseM / getChange(movement.movingSec, range);
+  if (hasFastWindow && meanAscentMps >= MIN_WINDING_RIDE_MEAN_ASCENT_MPS) return true;
+  if (meanAscentMps < MIN_STRAIGHT_RIDE_MEAN_ASCENT_MPS) return false;
+  const { lengthM, deviationM } = measureLine(steps, range);
+  const isSteep = CABLE_ONLY_LINES.some(({ minRiseM, minGrade }) => riseM >= minRiseM && riseM >= minGrade * lengthM);
+  return deviationM <= MAX_LINE_DEVIATION * lengthM && (hasFastWindow || isSteep);
+}
+
+/** Finds the chairlifts, gondolas and tows in `section`. */
+export function findCableLifts(measurement: Measurement, section: IndexRange): Segment[] {
   const { timeSec } = measurement.steps;
   if (getChange(timeSec, section) < WINDOW_SEC) return [];
   const samples = resampleSection(measurement, section);
   const getSampleSec = (sampleIdx: number) => timeSec[section.startIdx] + sampleIdx * SAMPLE_SEC;
-  return joinLiftWindows(samples)
-    .filter((range) => measurement.sport !== 'ride' || exceedsPedaledAscent(samples, range))
-    .map(({ startIdx, endIdx }) => ({
-      startIdx: Math.max(section.startIdx, findIndexAtLeast(timeSec, getSampleSec(startIdx - 1) + 1, section) - 1),
-      endIdx: findIndexAtLeast(timeSec, getSampleSec(endIdx + 1), section),
-    }));
+  return joinLiftWindows(samples).flatMap((sampleRange) => {
+    const range = trimToAscent(measurement, {
+      startIdx: Math.max(
+        section.startIdx,
+        findIndexAtLeast(timeSec, getSampleSec(sampleRange.startIdx - 1) + 1, section) - 1,
+      ),
+      endIdx: findIndexAtLeast(timeSec, getSampleSec(sampleRange.endIdx + 1), section),
+    });
+    const isLift =
+      measurement.sport !== 'ride' || isLiftOnRide(measurement, range, containsFastWindow(samples, sampleRange));
+    return isLift ? [{ ...range, kind: 'lift' }] : [];
+  });
 }

@@ -2,7 +2,7 @@ import type { Sport } from '../api';
 import { createTrackBuilder, REVISABLE_POINT_COUNT, type RawPoint } from './builder';
 import { createColumns, findIndexAtLeast, type Measurement } from './columns';
 import { getMeasuredTotals, LOOKAHEAD_SEC, updateMeasurement, type MeasuredTotals } from './measure';
-import { getSpeedMps } from './movement';
+import { getSpeedMps } from './speed';
 import type { AltitudeSource, Track } from './types';
 
 export interface LiveTotals extends MeasuredTotals {

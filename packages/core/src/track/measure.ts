@@ -39,11 +39,14 @@ export function getMeasuredTotals(
   scale = UNIT_SCALE,
 ): MeasuredTotals {
   const lastIdx = track.points.length - 1;
+  const riseM = climbTrend.riseM[lastIdx];
+  const fallM = climbTrend.fallM[lastIdx];
   return {
     movingSec: movement.movingSec[lastIdx],
     distanceM: Math.round(movement.distanceM[lastIdx] * scale.distance),
-    climbM: Math.round(climbTrend.riseM[lastIdx] * scale.climb),
-    descentM: Math.round(climbTrend.fallM[lastIdx]),
+    climbM: Math.round(riseM * scale.climb),
+    // Height that is both gained and lost takes the same scale, so a loop's descent still equals its climb.
+    descentM: Math.round(fallM + (scale.climb - 1) * Math.min(riseM, fallM)),
     runs: runTrend.fallCount[lastIdx],
   };
 }

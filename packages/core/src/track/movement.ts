@@ -1,4 +1,4 @@
-import { getMean, type Columns, type IndexRange, type Measurement, findIndexAtLeast } from './columns';
+import { findIndexAtLeast, getMean, type Columns, type IndexRange, type Measurement } from './columns';
 
 /** Between the drift of a stationary receiver and a bike pushed at 2 km/h (0.56 m/s). */
 const MIN_NET_SPEED_MPS = 0.35;
@@ -82,16 +82,4 @@ export function measureMovement({ steps, movement }: Measurement, section: Index
     movingSec[i] = movingSec[i - 1] + (isMoving ? stepSec : 0);
     distanceM[i] = distanceM[i - 1] + (isMoving ? stepM : 0);
   }
-}
-
-const SPEED_WINDOW_SEC = 5;
-
-/** The mean speed over the moving time in the last few seconds before point `index`, or 0 at a standstill. */
-export function getSpeedMps({ steps, movement }: Columns, index: number): number {
-  const { movingSec, distanceM } = movement;
-  if (index === 0 || movingSec[index] === movingSec[index - 1]) return 0;
-  const startSec = steps.timeSec[index] - SPEED_WINDOW_SEC;
-  let startIdx = Math.max(0, index - SPEED_WINDOW_SEC);
-  while (steps.timeSec[startIdx + 1] <= startSec) startIdx++;
-  return (distanceM[index] - distanceM[startIdx]) / (movingSec[index] - movingSec[startIdx]);
 }

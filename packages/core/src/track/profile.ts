@@ -1,6 +1,6 @@
 import type { Measurement } from './columns';
 import type { DeviceScale } from './deviceTotals';
-import { getSpeedMps } from './movement';
+import { getSpeedMps } from './speed';
 import type { TrackPoint, TrackProfile } from './types';
 
 /** Replaces each NaN by interpolation in time, or by the nearest value at either end. False when all are NaN. */

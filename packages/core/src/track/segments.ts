@@ -5,6 +5,9 @@ import { findTimeRange } from './trim';
 import type { Segment, SegmentKind } from './types';
 import { findUplifts } from './uplifts';
 
+/** Gentler ground is level: it belongs to no climb or descent. */
+const MIN_SLOPE_GRADE = 0.015;
+
 const assignKind = (ranges: IndexRange[], kind: SegmentKind): Segment[] => ranges.map((range) => ({ ...range, kind }));
 
 /** Flattens overlapping `layers` into consecutive segments. A later layer hides the earlier ones. */
@@ -30,8 +33,8 @@ export function findSegments(measurement: Measurement, flips: readonly Flip[]): 
     startIdx,
     endIdx: uplifts[upliftIdx]?.startIdx ?? lastIdx,
   }));
-  const climbs = selfPoweredRanges.flatMap((range) => findSlopes(measurement, range, 1));
-  const descents = selfPoweredRanges.flatMap((range) => findSlopes(measurement, range, -1));
+  const climbs = selfPoweredRanges.flatMap((range) => findSlopes(measurement, range, MIN_SLOPE_GRADE));
+  const descents = selfPoweredRanges.flatMap((range) => findSlopes(measurement, range, -MIN_SLOPE_GRADE));
   const flipped = flips.flatMap((flip) => {
     const range = findTimeRange(points, flip);
     return range ? [{ ...range, kind: flip.kind }] : [];

@@ -1,9 +1,7 @@
 import { findIndexAtLeast, type IndexRange, type Measurement } from './columns';
 import { getAltitudeFilter } from './elevation';
 
-/** Gentler ground is level: it belongs to no climb or descent. */
-const MIN_SLOPE_GRADE = 0.015;
-/** A slope gains at least this much beyond `MIN_SLOPE_GRADE`, and losing as much ends it. */
+/** A slope gains at least this much beyond its minimum grade, and losing as much ends it. */
 const MIN_SLOPE_HEIGHT_M = 15;
 
 type Score = (index: number) => number;
@@ -49,19 +47,20 @@ function findRises(getScore: Score, range: IndexRange): IndexRange[] {
   return rises;
 }
 
-/** Finds the climbs (`direction` 1) or descents (-1) within `range`, in order. */
-export function findSlopes(measurement: Measurement, range: IndexRange, direction: 1 | -1): IndexRange[] {
+/** Finds the climbs in `range` that are steeper than `grade`, or the descents when `grade` is negative. */
+export function findSlopes(measurement: Measurement, range: IndexRange, grade: number): IndexRange[] {
+  const direction = Math.sign(grade);
+  const minGrade = Math.abs(grade);
   const { timeSec } = measurement.steps;
   const { distanceM } = measurement.movement;
   const { heightM, movingHeightM, runHeightM, pausedRiseM } = measurement.elevation;
   const smoothedM = direction > 0 ? movingHeightM : runHeightM;
-  const slopes = findRises((i) => direction * smoothedM[i] - MIN_SLOPE_GRADE * distanceM[i], range);
+  const slopes = findRises((i) => direction * smoothedM[i] - minGrade * distanceM[i], range);
 
   const { smoothingSec } = getAltitudeFilter(measurement.track.altitudeSource, measurement.sport);
   if (smoothingSec === 0) return slopes;
   // Smoothing displaces a slope's ends, so they are located again on the unsmoothed heights.
-  const getScore: Score = (i) =>
-    (direction > 0 ? heightM[i] : -heightM[i] - pausedRiseM[i]) - MIN_SLOPE_GRADE * distanceM[i];
+  const getScore: Score = (i) => (direction > 0 ? heightM[i] : -heightM[i] - pausedRiseM[i]) - minGrade * distanceM[i];
   return slopes.map(({ startIdx, endIdx }) =>
     findLargestRise(getScore, {
       startIdx: findIndexAtLeast(timeSec, timeSec[startIdx] - smoothingSec, range),

@@ -1,7 +1,6 @@
 import { findCableLifts } from './cableLifts';
 import { getChange, type IndexRange, type Measurement } from './columns';
 import { findFastClimbs } from './fastClimbs';
-import { findLargestRise } from './slopes';
 import { listSections } from './steps';
 import type { Segment, SegmentKind } from './types';
 
@@ -36,12 +35,8 @@ function mergeOverlaps(segments: Segment[]): Segment[] {
 
 /** Finds every lift and shuttle, in order and without overlaps. None crosses a pause. */
 export function findUplifts(measurement: Measurement): Segment[] {
-  const { heightM } = measurement.elevation;
   const candidates = listSections(measurement).flatMap((section) => [
-    ...findCableLifts(measurement, section).map((range): Segment => ({
-      ...findLargestRise((i) => heightM[i], range),
-      kind: 'lift',
-    })),
+    ...findCableLifts(measurement, section),
     ...findFastClimbs(measurement, section),
   ]);
   return mergeOverlaps(

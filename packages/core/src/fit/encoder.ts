@@ -1,39 +1,25 @@
 import { strToU8 } from 'fflate';
-import { concatenateBytes } from '../track/inflate';
-import { truncateUtf8 } from './text';
+import { concatenateBytes, truncateUtf8 } from '../bytes';
+import {
+  BASE_TYPES,
+  CRC_BYTES,
+  DATA_SIZE_OFFSET,
+  DEFINITION_FLAG,
+  SIGNATURE,
+  SIGNATURE_OFFSET,
+  STRING_TYPE_ID,
+  type FitField,
+  type FitMessageType,
+  type FitValues,
+} from './protocol';
 
-/** FIT base types. `invalid` is the value that marks a missing field. */
-const BASE_TYPES = {
-  enum: { id: 0x00, size: 1, min: 0, invalid: 0xff },
-  uint8: { id: 0x02, size: 1, min: 0, invalid: 0xff },
-  uint16: { id: 0x84, size: 2, min: 0, invalid: 0xffff },
-  sint32: { id: 0x85, size: 4, min: -0x80000000, invalid: 0x7fffffff },
-  uint32: { id: 0x86, size: 4, min: 0, invalid: 0xffffffff },
-};
-const STRING_TYPE_ID = 0x07;
 const MAX_STRING_BYTES = 254;
 
 const HEADER_BYTES = 14;
-const CRC_BYTES = 2;
 const PROTOCOL_VERSION = 0x10;
 const PROFILE_VERSION = 2100;
-/** Every message uses local type 0, which each call of `encodeMessages` defines again. */
-const DEFINITION_HEADER = 0x40;
 
-/** A numeric field is stored as round((value + `offset`) × `scale`). */
-export interface FitField {
-  number: number;
-  type: keyof typeof BASE_TYPES | 'string';
-  scale?: number;
-  offset?: number;
-}
-
-export interface FitMessageType<Name extends string> {
-  number: number;
-  fields: Record<Name, FitField>;
-}
-
-type FitValue = number | string | null | undefined;
+type FitValue = number | string | undefined;
 
 const CRC_TABLE = Uint16Array.from({ length: 256 }, (_, byte) => {
   let crc = byte;
@@ -54,7 +40,7 @@ interface FieldEncoder {
   writeValues(output: Uint8Array, offset: number, stride: number): void;
 }
 
-function createFieldEncoder({ type, scale = 1, offset: valueOffset = 0 }: FitField, values: FitValue[]): FieldEncoder {
+function createFieldEncoder({ type, scale, offset: valueOffset }: FitField, values: FitValue[]): FieldEncoder {
   if (type === 'string') {
     const strings = values.map((value) => strToU8(truncateUtf8(String(value ?? ''), MAX_STRING_BYTES)));
     return {
@@ -75,19 +61,18 @@ function createFieldEncoder({ type, scale = 1, offset: valueOffset = 0 }: FitFie
   return { typeId: id, size, writeValues };
 }
 
-/** Encodes a definition and one little-endian data message for each row. A field that no row has is omitted. */
-export function encodeMessages<Name extends string>(
-  messageType: FitMessageType<Name>,
-  rows: Partial<Record<NoInfer<Name>, FitValue>>[],
-): Uint8Array {
-  const fields = (Object.keys(messageType.fields) as Name[]).flatMap((name) => {
-    const field = messageType.fields[name];
+/**
+ * Encodes a definition and one little-endian data message for each row, all with local type 0. A field that no row
+ * has is omitted, and a value outside its field's range is stored as missing.
+ */
+export function encodeMessages<Type extends FitMessageType>(messageType: Type, rows: FitValues<Type>[]): Uint8Array {
+  const fields = Object.entries(messageType.fields).flatMap(([name, field]) => {
     const values = rows.map((row) => row[name]);
-    const hasValues = values.some((value) => value !== undefined && value !== null);
+    const hasValues = values.some((value) => value !== undefined);
     return hasValues ? [{ number: field.number, ...createFieldEncoder(field, values) }] : [];
   });
   const definition = [
-    ...[DEFINITION_HEADER, 0, 0, messageType.number & 0xff, messageType.number >> 8, fields.length],
+    ...[DEFINITION_FLAG, 0, 0, messageType.number & 0xff, messageType.number >> 8, fields.length],
     ...fields.flatMap(({ number, size, typeId }) => [number, size, typeId]),
   ];
   const messageBytes = fields.reduce((sum, { size }) => sum + size, 1);
@@ -108,8 +93,8 @@ export function encodeFitFile(messages: Uint8Array[]): Uint8Array<ArrayBuffer> {
   view.setUint8(0, HEADER_BYTES);
   view.setUint8(1, PROTOCOL_VERSION);
   view.setUint16(2, PROFILE_VERSION, true);
-  view.setUint32(4, file.length - HEADER_BYTES - CRC_BYTES, true);
-  file.set(strToU8('.FIT'), 8);
+  view.setUint32(DATA_SIZE_OFFSET, file.length - HEADER_BYTES - CRC_BYTES, true);
+  file.set(strToU8(SIGNATURE), SIGNATURE_OFFSET);
   for (const crcOffset of [HEADER_BYTES - CRC_BYTES, file.length - CRC_BYTES]) {
     view.setUint16(crcOffset, computeCrc(file, crcOffset), true);
   }

@@ -1,4 +1,4 @@
-import type { Gunzip, Inflate } from 'fflate';
+import { strToU8, type Gunzip, type Inflate } from 'fflate';
 
 /** Deflate expands at most about 1,000 times, so one input chunk yields at most about 16 MB. */
 const INPUT_CHUNK_BYTES = 16_384;
@@ -31,4 +31,16 @@ export function inflateWithLimit(
     if (outputBytes > maxBytes) return null;
   }
   return concatenateBytes(chunks);
+}
+
+/** The longest prefix of `text` that takes at most `maxBytes` in UTF-8, without dividing a character. */
+export function truncateUtf8(text: string, maxBytes: number): string {
+  let prefix = '';
+  let byteCount = 0;
+  for (const character of text) {
+    byteCount += strToU8(character).length;
+    if (byteCount > maxBytes) break;
+    prefix += character;
+  }
+  return prefix;
 }

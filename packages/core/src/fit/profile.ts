@@ -1,12 +1,12 @@
 import type { Setting, Sport } from '../api';
-import type { FitField } from './fitEncoder';
+import type { FitField, FitValues } from './protocol';
 
 /** FIT counts seconds from 1989-12-31T00:00:00Z. */
 const FIT_EPOCH_SEC = 631_065_600;
 
 const defineField =
-  (type: FitField['type'], scale?: number, offset?: number) =>
-  (number: number): FitField => ({ number, type, scale, offset });
+  <Type extends FitField['type']>(type: Type, scale = 1, offset = 0) =>
+  (number: number): FitField<Type> => ({ number, type, scale, offset });
 
 const enumField = defineField('enum');
 const byteField = defineField('uint8');
@@ -20,6 +20,8 @@ const altitudeField = defineField('uint16', 5, 500);
 const speedField = defineField('uint16', 1000);
 
 const timestamp = timeField(253);
+export const TIMESTAMP_FIELD = timestamp;
+
 const SUMMARY_FIELDS = {
   timestamp,
   event: enumField(0),
@@ -32,7 +34,7 @@ const SUMMARY_FIELDS = {
   distanceM: distanceField(9),
 };
 
-/** The part of the FIT profile that the writers use. Values are in seconds since 1970, degrees and SI units. */
+/** The part of the FIT profile that the app uses. Values are in seconds since 1970, degrees and SI units. */
 export const MESSAGES = {
   fileId: {
     number: 0,
@@ -81,9 +83,14 @@ export const MESSAGES = {
       cadence: byteField(4),
       distanceM: distanceField(5),
       speed: speedField(6),
+      enhancedSpeed: { ...speedField(73), type: 'uint32' as const },
+      enhancedEle: { ...altitudeField(78), type: 'uint32' as const },
     },
   },
-  event: { number: 21, fields: { timestamp, event: enumField(0), eventType: enumField(1) } },
+  event: {
+    number: 21,
+    fields: { timestamp, event: enumField(0), eventType: enumField(1), data: defineField('uint32')(3) },
+  },
   deviceInfo: {
     number: 23,
     fields: { timestamp, deviceIndex: byteField(0), deviceType: byteField(1), sourceType: enumField(25) },
@@ -102,9 +109,14 @@ export const MESSAGES = {
   },
 };
 
+export type FitMessageName = keyof typeof MESSAGES;
+export type FitMessage<Name extends FitMessageName> = FitValues<(typeof MESSAGES)[Name]>;
+
 export const FILE_TYPES = { activity: 4, course: 6 };
 export const EVENTS = { timer: 0, session: 8, lap: 9, activity: 26 };
-export const EVENT_TYPES = { start: 0, stop: 1, stopAll: 4 };
+export const EVENT_TYPES = { start: 0, stop: 1, stopAll: 4, stopDisable: 8, stopDisableAll: 9 };
+/** The `data` of a timer event that auto-pause caused. */
+export const AUTOMATIC_TIMER_TRIGGER = 1;
 export const SPORTS: Record<Sport, number> = { ride: 2, ski: 13, snowboard: 14 };
 export const SUB_SPORTS: Record<Setting, number> = { outdoor: 0, indoor: 6, virtual: 58 };
 export const DEVELOPMENT_MANUFACTURER = 255;
