@@ -57,12 +57,11 @@ export function listServicePeriods(
   activities: readonly Activity[],
   services: readonly ServiceRecord[],
 ): ServicePeriod[] {
-  const counted = activities.filter(isCounted);
-  const partServices = sortServicesNewestFirst(services.filter((service) => resetsPart(service, part)));
-  return partServices.map((service, index) => {
-    const inPeriod = filterSinceService(part, service.servicedAt, counted).filter(
-      (activity) => index === 0 || activity.startAt < partServices[index - 1].servicedAt,
-    );
+  const oldestFirst = filterSinceService(part, null, activities.filter(isCounted)).sort(compareNewestFirst).reverse();
+  return sortServicesNewestFirst(services.filter((service) => resetsPart(service, part))).map((service) => {
+    let firstIndex = oldestFirst.length;
+    while (firstIndex > 0 && oldestFirst[firstIndex - 1].startAt >= service.servicedAt) firstIndex--;
+    const inPeriod = oldestFirst.splice(firstIndex);
     return { service, ticks: sumTicks(part, inPeriod), activityCount: inPeriod.length };
   });
 }
