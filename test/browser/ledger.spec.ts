@@ -28,7 +28,7 @@ test.describe('the chain’s ledger', { tag: '@ledger' }, () => {
   test('explains every hour', async ({ page }) => {
     await expect(findLedgerRows(page)).toHaveText([
       'Mon 3 Jun 20241:00 h pedaled × 1.6 mud+1.6 h',
-      'Sun 2 Jun 20241:10 h pedaled × 1.0 dry · 0:20 h shuttle left out+1.17 h',
+      'Sun 2 Jun 20241:10 h pedaled × 1.0 dry 0:20 h shuttle left out+1.17 h',
       'Sat 1 Jun 20242:30 h pedaled × 0.9 perfect dirt+2.25 h',
     ]);
     await inspectScreen(page, 'part');

@@ -24,7 +24,7 @@ test('a hardtail added offline gets its five parts and reaches the server', asyn
   await inspectScreen(page, 'gear-add');
   await press(page, 'Save');
 
-  await expect(findGearCard(page, 'Trail')).toContainText(/Hardtail · 32.5 h.*Waiting to upload.*1 soon/);
+  await expect(findGearCard(page, 'Trail')).toContainText(/1 soon.*Hardtail · 32.5 h.*Waiting to upload/);
   await openGear(page, 'Trail');
   await expect(screen(page).getByTestId('part-row')).toContainText([
     'Brake pads',
@@ -70,8 +70,8 @@ test('the verdict names the worst part and opens the due list', async ({ page, r
   await inspectScreen(page, 'quiver');
   await press(page, /Replace the pads on Enduro before your next ride/);
   await expect(screen(page).getByTestId('part-row')).toContainText([
-    'Brake pads on Enduro',
-    'Wax on All-mountain 98',
+    'Brake padsEnduro',
+    'WaxAll-mountain 98',
     'Fork',
     'Shock',
   ]);

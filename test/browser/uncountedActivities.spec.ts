@@ -1,4 +1,5 @@
-import { devControl, expect, inspectScreen, openTab, pick, press, screen, test } from './support/fixtures';
+import { buildServiceInput } from '../support/wearRecords';
+import { answer, devControl, expect, inspectScreen, openTab, pick, press, screen, test } from './support/fixtures';
 import { expectPartWear, findPartRow, openGear } from './support/gear';
 
 const ICY_DAY = { sport: 'ski', source: 'garmin', movingSec: 14_400, distanceM: 32_000, conditions: 'ice' } as const;
@@ -14,7 +15,7 @@ test('an imported snow day counts only once confirmed', { tag: '@check-4' }, asy
 
   await openTab(page, 'Quiver');
   await expect(screen(page).getByTestId('verdict')).toHaveText('Nothing due so far1 activity is not counted yet.');
-  await press(page, /^Confirm your snow day/);
+  await press(page, /^Confirm .*snow day/);
   await expect(screen(page).getByTestId('wear-preview')).toHaveText('Wax+4 hEdges+6 h');
   await inspectScreen(page, 'snow-day');
   await press(page, 'Confirm 1 snow day');
@@ -60,6 +61,34 @@ test('gear is assigned to the rides of a date range', async ({ page, rider }) =>
 
   await expect(screen(page).getByText('2 rides need gear')).toBeVisible();
   await expectPartWear(page, 'Enduro', 'Chain', '2 of 60 h');
+});
+
+test('moving rides from other gear asks first', async ({ page, rider }) => {
+  await rider.addActivity({ gearId: (await rider.addGear()).id });
+  await page.goto(`/gear/${(await rider.addGear({ name: 'Gravel' })).id}`);
+  await press(page, 'Assign rides by date');
+  await expect(screen(page).getByText('No ride in this range needs gear.')).toBeVisible();
+  await screen(page).getByRole('switch', { name: 'Include rides that have gear' }).click();
+  await press(page, 'Assign to 1 ride');
+  await answer(page, 'Change gear');
+
+  await expect(findPartRow(page, 'Chain')).toContainText('1 of 60 h');
+  await expectPartWear(page, 'Enduro', 'Chain', '0 of 60 h');
+});
+
+test('Activity Detail says why an activity added no wear', async ({ page, rider }) => {
+  const { id: gearId } = await rider.addGear();
+  await rider.must('POST', '/service-records', buildServiceInput(gearId, ['chain'], new Date().toISOString()));
+  const cases = [
+    [{ gearId: null }, 'None yet: wear counts once you pick the gear.'],
+    [{ gearId: null, notMyGear: true }, 'None: this was not your gear.'],
+    [ICY_DAY, 'None yet: a snow day counts once you confirm its gear and snow.'],
+    [{ gearId }, 'Before its last service'],
+  ] as const;
+  for (const [fields, expected] of cases) {
+    await page.goto(`/activity/${(await rider.addActivity(fields)).id}`);
+    await expect(screen(page).getByText(expected)).toBeVisible();
+  }
 });
 
 test('“Not my gear” answers the prompt and adds no wear', async ({ page, rider }) => {

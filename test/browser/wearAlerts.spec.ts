@@ -1,5 +1,7 @@
-import { answer, devControl, dialog, expect, inspectScreen, press, screen, test } from './support/fixtures';
+import { trackOfLegs } from '../support/tracks';
+import { answer, devControl, dialog, expect, inspectScreen, pick, press, screen, test } from './support/fixtures';
 import { findGearCard } from './support/gear';
+import { recordTrack } from './support/recording';
 
 const readReminder = (page) => devControl(page, 'getScheduledReminder');
 const findReminderSwitch = (page) => screen(page).getByRole('switch', { name: 'Weekly reminder' });
@@ -13,6 +15,20 @@ test('a sync says which parts became due or soon', async ({ page, rider }) => {
   await expect(page.getByRole('status')).toContainText(
     'Now due: Brake pads on Enduro. Now soon: Fork lower service on Enduro.',
   );
+});
+
+test('Save previews which parts change status, and saving announces them', async ({ page, rider }) => {
+  await rider.addGear({ suspension: 'hardtail', startingHours: 39.8 });
+  await page.goto('/');
+  await findGearCard(page, 'Enduro').waitFor();
+  await recordTrack(page, trackOfLegs('2024-06-01T09:00:00Z', [{ sec: 900, speedMps: 5 }]));
+  await pick(page, 'Trail conditions', 'Mud');
+  const preview = screen(page).getByTestId('wear-preview');
+  await expect(preview).toContainText(/Brake pads39.8 → 40.2 hNow due.*Now soon3 other parts.*\+0.4 h each/);
+  await inspectScreen(page, 'wear-preview');
+
+  await press(page, 'Save');
+  await expect(page.getByText('Now due: Brake pads on Enduro.')).toBeVisible();
 });
 
 test('the default bike is given to imports', async ({ page, rider }) => {

@@ -30,8 +30,9 @@ export function GearRemoval({ gear, onDeleting }: { gear: Gear; onDeleting(): vo
     });
     if (!isConfirmed) return;
     onDeleting();
-    await deleteGear(account, gear);
+    // Navigating first keeps the gear's screens from rendering as "not found" while they close.
     router.dismissTo('/');
+    await deleteGear(account, gear);
   });
 
   return (

@@ -13,19 +13,21 @@ import { formatForecast, formatRemainingHours, formatUsage } from './wearText';
 interface PartRowProps {
   gear: Gear;
   wear: PartWear;
-  title?: string;
+  /** For lists that mix the parts of several items. */
+  showGearName?: boolean;
 }
 
 /** A part's wear. Pressing it opens the part's ledger. */
-export function PartRow({ gear, wear, title = partLabel(wear.part) }: PartRowProps) {
+export function PartRow({ gear, wear, showGearName }: PartRowProps) {
   const forecast = formatForecast(wear, gear);
   const remainingHours = <Text kind="detail">{formatRemainingHours(wear)}</Text>;
   return (
     <Tap testID="part-row" onPress={() => router.push(`/part/${wear.part.id}`)} style={styles.row}>
       <View style={styles.heading}>
-        <Text kind="strong" style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Text kind="strong">{partLabel(wear.part)}</Text>
+          {showGearName && <Text kind="detail">{gear.name}</Text>}
+        </View>
         {forecast ? remainingHours : null}
         <StatusChip wear={wear} />
       </View>

@@ -57,8 +57,8 @@ export function TuningPanel({ gearWear, parts }: { gearWear: GearWearWithRecords
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: space.md },
-  column: { flex: 1 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  column: { flexGrow: 1, flexBasis: 156 },
   card: { flexGrow: 1, gap: space.md },
   details: { gap: space.xxs },
 });

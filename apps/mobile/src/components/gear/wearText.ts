@@ -1,5 +1,13 @@
 import type { Gear, Part } from '@bikeskilog/core/api';
-import { CONDITIONS_LABELS, countOf, formatHours, formatHoursMinutes, partLabel } from '@bikeskilog/core/format';
+import {
+  CONDITIONS_LABELS,
+  countOf,
+  deviceDay,
+  formatHours,
+  formatHoursMinutes,
+  formatNumber,
+  partLabel,
+} from '@bikeskilog/core/format';
 import {
   countByStatus,
   isWeighted,
@@ -15,6 +23,7 @@ const MIN_SHOWN_HOURS = 0.01;
 
 export const getActivityNoun = (gear: Pick<Gear, 'type'>): string => (gear.type === 'bike' ? 'ride' : 'snow day');
 
+/** Also covers a mix of rides and snow days. */
 export const formatActivityCount = (count: number): string => countOf(count, 'activity', 'activities');
 
 /** "+1.6 h" */
@@ -23,7 +32,7 @@ export const formatAddedTicks = (ticks: number): string =>
 
 /** "51.4 of 60 h · 85%" */
 export const formatUsage = ({ wearHours, part, percent }: PartWear): string =>
-  `${formatHours(wearHours).value} of ${formatHours(part.intervalHours).text} · ${percent}%`;
+  `${formatHours(wearHours).value} of ${formatHours(part.intervalHours).text} · ${formatNumber(percent)}%`;
 
 /** "39.1 → 40.7 h" */
 export const formatWearChange = (before: PartWear, after: PartWear): string =>
@@ -42,7 +51,7 @@ export function formatForecast({ remainingActivityCount }: PartWear, gear: Gear)
   return `About ${countOf(remainingActivityCount, gear.type === 'bike' ? 'ride' : 'day')} left`;
 }
 
-/** "1:10 h pedaled × 1.0 dry · 0:20 h shuttle left out" */
+/** "1:10 h pedaled × 1.0 dry", with "0:20 h shuttle left out" on a second line. */
 export function formatCalculation(
   part: Part,
   { activity, seconds, excludedSeconds, factorTenths }: LedgerLine,
@@ -51,8 +60,12 @@ export function formatCalculation(
   const conditions = activity.conditions ? CONDITIONS_LABELS[activity.conditions].toLowerCase() : 'not set';
   const product = `${time} × ${(factorTenths / 10).toFixed(1)} ${isWeighted(part, activity) ? conditions : 'any snow'}`;
   if (excludedSeconds === 0) return product;
-  return `${product} · ${formatHoursMinutes(excludedSeconds)} h ${activity.uplift ?? 'lift'} left out`;
+  return `${product}\n${formatHoursMinutes(excludedSeconds)} h ${activity.uplift ?? 'lift'} left out`;
 }
+
+/** The part's fitting day if wear counts from it, or undefined if it has none or was serviced since. */
+export const findEffectiveFittingDay = ({ part: { fittedAt }, lastServiceAt }: PartWear): string | undefined =>
+  fittedAt && fittedAt > (lastServiceAt ?? '') ? deviceDay(fittedAt) : undefined;
 
 /** "Chain on Enduro" */
 export const formatPartOnGear = ({ part, gear }: GearPartWear): string => `${partLabel(part)} on ${gear.name}`;

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import type { Part } from '@bikeskilog/core/api';
 import { countOf, localDay } from '@bikeskilog/core/format';
-import { buildLedger, computeRoundingTicks } from '@bikeskilog/core/wear';
+import { buildLedger, computeRoundingTicks, type PartWear } from '@bikeskilog/core/wear';
 import { useFormat } from '../../hooks/useAccount';
 import type { GearWearWithRecords } from '../../store/wearSelectors';
 import { Group, Hint, Row, Section, Text } from '../common';
 import { usePagination } from '../gear/usePagination';
-import { formatAddedTicks, formatCalculation, getActivityNoun } from '../gear/wearText';
+import { findEffectiveFittingDay, formatAddedTicks, formatCalculation, getActivityNoun } from '../gear/wearText';
 
 interface LedgerRow {
   key: string;
@@ -17,7 +16,14 @@ interface LedgerRow {
   onPress?(): void;
 }
 
-export function LedgerSection({ gearWear: { gear, records }, part }: { gearWear: GearWearWithRecords; part: Part }) {
+interface LedgerSectionProps {
+  gearWear: GearWearWithRecords;
+  partWear: PartWear;
+}
+
+export function LedgerSection({ gearWear: { gear, records }, partWear }: LedgerSectionProps) {
+  const { part } = partWear;
+  const fittingDay = findEffectiveFittingDay(partWear);
   const format = useFormat();
   const { lines, startingTicks } = useMemo(
     () => buildLedger(part, records.activities, records.services),
@@ -68,6 +74,7 @@ export function LedgerSection({ gearWear: { gear, records }, part }: { gearWear:
           ))}
         </Group>
       )}
+      {fittingDay && <Hint>{`This part counts from ${format.day(fittingDay)}. Edit the part to change that.`}</Hint>}
     </Section>
   );
 }

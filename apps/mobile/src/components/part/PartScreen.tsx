@@ -52,7 +52,7 @@ export function PartScreen({ partId }: { partId: string }) {
         </Notice>
       )}
       <PartSummary gearWear={gearWear} partWear={partWear} />
-      <LedgerSection gearWear={gearWear} part={part} />
+      <LedgerSection gearWear={gearWear} partWear={partWear} />
       <PastServicesSection gearWear={gearWear} part={part} />
     </Screen>
   );

@@ -12,17 +12,16 @@ import { LogServiceButton } from '../service/LogServiceButton';
 import { WhenLoaded } from '../sync/WhenLoaded';
 
 function DueRow({ wear }: { wear: GearPartWear }) {
-  const title = formatPartOnGear(wear);
   return (
     <>
-      <PartRow gear={wear.gear} wear={wear} title={title} />
+      <PartRow gear={wear.gear} wear={wear} showGearName />
       <View style={styles.action}>
         <LogServiceButton
           gearId={wear.gear.id}
           partId={wear.part.id}
           kind="secondary"
           size="thumb"
-          spokenLabel={`Log Service for ${title}`}
+          spokenLabel={`Log Service for ${formatPartOnGear(wear)}`}
         />
       </View>
     </>

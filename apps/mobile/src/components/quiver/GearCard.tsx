@@ -27,16 +27,18 @@ export const GearCard = memo(function GearCard({ wear }: { wear: GearWear }) {
       <Card style={styles.card}>
         <View style={styles.heading}>
           <IconTile name={GEAR_ICONS[gear.type]} tone={gear.retired ? 'secondary' : seasonTone(gear.type)} />
-          <View style={styles.names}>
-            <Text kind="heading" numberOfLines={2}>
-              {gear.name}
-            </Text>
+          <View style={styles.summary}>
+            <View style={styles.heading}>
+              <Text kind="heading" numberOfLines={2} style={styles.name}>
+                {gear.name}
+              </Text>
+              <GearBadge wear={wear} />
+            </View>
             <Text kind="detail">{`${gearKindLabel(gear)} · ${formatHours(totalHours, 1).text}`}</Text>
             <SplitLine>
               <SyncChip id={gear.id} />
             </SplitLine>
           </View>
-          <GearBadge wear={wear} />
         </View>
         {worstPart && (
           <View style={styles.worstPart}>
@@ -57,6 +59,7 @@ export const GearCard = memo(function GearCard({ wear }: { wear: GearWear }) {
 const styles = StyleSheet.create({
   card: { gap: space.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  names: { flex: 1, gap: space.xxs },
+  summary: { flex: 1, gap: space.xxs },
+  name: { flex: 1 },
   worstPart: { gap: 6 },
 });

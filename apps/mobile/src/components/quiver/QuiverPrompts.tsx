@@ -1,33 +1,37 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
-import { countOf, localDay } from '@bikeskilog/core/format';
-import { useAppSelector, useFormat, useRecords } from '../../hooks/useAccount';
+import { countOf, formatDay, localDay } from '@bikeskilog/core/format';
+import { useAccount, useAppSelector, useRecords } from '../../hooks/useAccount';
 import { selectUnresolvedActivities } from '../../store/wearSelectors';
 import { Notice } from '../common';
+import { ReviewPrompt } from '../connections/ReviewPrompt';
+
+/** "Sunday’s snow day" within the past week, and otherwise "your snow day on 3 Jan". */
+function describeSnowDay(day: string, nowMs: number): string {
+  const date = parseISO(day);
+  if (differenceInCalendarDays(nowMs, date) < 7) return `${format(date, 'EEEE')}’s snow day`;
+  return `your snow day on ${formatDay(day, 'short', nowMs)}`;
+}
 
 /** Everything that waits for the user's answer. */
 export function QuiverPrompts() {
-  const format = useFormat();
-  const { inReview, unconfirmed, withoutGear } = useAppSelector(selectUnresolvedActivities);
+  const { clock } = useAccount();
+  const { unconfirmed, withoutGear } = useAppSelector(selectUnresolvedActivities);
   const estimates = useRecords('estimates').filter(({ state }) => state === 'pending');
   const isSingleSnowDay = unconfirmed.length === 1;
 
   return (
     <>
-      {inReview.length > 0 && (
-        <Notice
-          icon="history"
-          title={`Review ${countOf(inReview.length, 'imported activity', 'imported activities')}`}
-          detail="Say which gear you used and when it was last serviced."
-          onPress={() => router.push('/review')}
-        />
-      )}
+      <ReviewPrompt />
       {unconfirmed.length > 0 && (
         <Notice
           icon="snowflake"
           tone="snow"
           title={
             isSingleSnowDay
-              ? `Confirm your snow day on ${format.day(localDay(unconfirmed[0]), 'short')}`
+              ? `Confirm ${describeSnowDay(localDay(unconfirmed[0]), clock.now())}`
               : `Confirm ${countOf(unconfirmed.length, 'snow day')}`
           }
           detail={`${isSingleSnowDay ? 'It counts' : 'They count'} once you pick gear and snow.`}

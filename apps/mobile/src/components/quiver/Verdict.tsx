@@ -1,20 +1,28 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { space, touch } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAccount';
+import { selectActiveGear } from '../../store/selectors';
+import type { AppState } from '../../store/store';
 import { selectPartsNeedingService, selectUnresolvedActivities } from '../../store/wearSelectors';
 import { Icon, Tap, Text } from '../common';
 import { formatVerdict } from '../gear/wearText';
 
 const INCOMPLETE_VERDICT = { title: 'Still fetching your log', detail: 'Wear may be higher than shown.' };
+const ALL_RETIRED_VERDICT = { title: 'All your gear is retired', detail: 'Add gear, or open an item to restore it.' };
+
+function selectVerdict(state: AppState) {
+  if (!state.records.complete) return INCOMPLETE_VERDICT;
+  if (selectActiveGear(state).length === 0) return ALL_RETIRED_VERDICT;
+  const { inReview, unconfirmed, withoutGear } = selectUnresolvedActivities(state);
+  return formatVerdict(selectPartsNeedingService(state), inReview.length + unconfirmed.length + withoutGear.length);
+}
 
 /** Answers "can I ride today?", and opens the due list when that has entries. */
 export function Verdict() {
-  const isComplete = useAppSelector((state) => state.records.complete);
   const parts = useAppSelector(selectPartsNeedingService);
-  const { inReview, unconfirmed, withoutGear } = useAppSelector(selectUnresolvedActivities);
-  const uncountedCount = inReview.length + unconfirmed.length + withoutGear.length;
-  const { title, detail } = isComplete ? formatVerdict(parts, uncountedCount) : INCOMPLETE_VERDICT;
+  const { title, detail } = useAppSelector(selectVerdict, shallowEqual);
 
   const text = (
     <View testID="verdict" style={styles.text}>

@@ -16,7 +16,7 @@ import { goBack } from '../../lib/navigation';
 import { selectActivitiesNewestFirst } from '../../store/selectors';
 import { selectUnresolvedActivities } from '../../store/wearSelectors';
 import { editActivities } from '../../store/writes/activities';
-import { Button, Group, Hint, Notice, Screen, Section, Segmented, SwitchRow, useToast } from '../common';
+import { Button, Group, Hint, Notice, Screen, Section, Segmented, SwitchRow, useDialog, useToast } from '../common';
 import { AddedWear } from '../gear/WearPreview';
 import { ActivityChecklist, useActivitySelection } from './ActivityChecklist';
 import { AssignmentFields, CATEGORY_LABELS, CATEGORY_NOUNS, NO_GEAR_CHOICE } from './AssignmentFields';
@@ -31,6 +31,7 @@ function buildDefaultAssignment(gear: Gear | undefined, withoutGear: readonly Ac
 export function AssignGearScreen({ gearId }: { gearId?: string }) {
   const account = useAccount();
   const showToast = useToast();
+  const { confirm } = useDialog();
   const gear = useRecord('gear', gearId);
   const activities = useAppSelector(selectActivitiesNewestFirst);
   const { inReview, withoutGear } = useAppSelector(selectUnresolvedActivities);
@@ -49,19 +50,30 @@ export function AssignGearScreen({ gearId }: { gearId?: string }) {
   );
   const matchedRange = useMemo(() => findDayRange(matches), [matches]);
   const selection = useActivitySelection(matches);
+  const { choice } = assignment;
+  const changed = selection.selected.filter(
+    (activity) => activity.gearId !== choice.gearId || activity.notMyGear !== choice.notMyGear,
+  );
   const noun = CATEGORY_NOUNS[assignment.category];
   const selectedCount = countOf(selection.selected.length, noun);
   const today = deviceDay(account.clock.now());
 
   const assignGear = useAction(async () => {
-    await editActivities(account, selection.selected, assignment.choice);
+    const movedCount = changed.filter((activity) => !needsGear(activity)).length;
+    const question = {
+      title: `Change the gear of ${countOf(movedCount, noun)}?`,
+      message: 'Their wear comes off the gear that they have now.',
+      action: 'Change gear',
+    };
+    if (movedCount > 0 && !(await confirm(question))) return;
+    await editActivities(account, changed, choice);
     showToast(`${selectedCount} updated`);
     goBack();
   });
 
   function changeCategory(category: ActivityCategory) {
     const keepsGear = (category === 'snow') === (assignment.category === 'snow');
-    setAssignment({ category, choice: keepsGear ? assignment.choice : NO_GEAR_CHOICE });
+    setAssignment({ category, choice: keepsGear ? choice : NO_GEAR_CHOICE });
   }
 
   return (
@@ -70,7 +82,7 @@ export function AssignGearScreen({ gearId }: { gearId?: string }) {
       footer={
         <Button
           label={`Assign to ${selectedCount}`}
-          disabled={selection.selected.length === 0 || needsGear(assignment.choice)}
+          disabled={selection.selected.length === 0 || needsGear(choice)}
           busy={assignGear.busy}
           onPress={assignGear.run}
         />
@@ -93,11 +105,7 @@ export function AssignGearScreen({ gearId }: { gearId?: string }) {
       <Group>
         <SwitchRow title={`Include ${noun}s that have gear`} value={replacesGear} onChange={setReplacesGear} />
       </Group>
-      <AddedWear
-        title="What this adds"
-        gearId={assignment.choice.gearId}
-        activities={selection.selected.filter((activity) => activity.gearId !== assignment.choice.gearId)}
-      />
+      <AddedWear title="What this adds" gearId={choice.gearId} activities={changed} />
       <Section title="In this range">
         {matches.length > 0 ? (
           <ActivityChecklist selection={selection} />

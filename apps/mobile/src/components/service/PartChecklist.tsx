@@ -1,8 +1,9 @@
 import { partLabel } from '@bikeskilog/core/format';
 import type { GearWear, PartWear } from '@bikeskilog/core/wear';
+import { useFormat } from '../../hooks/useAccount';
 import { CheckRow, Field, Group } from '../common';
 import { StatusChip } from '../gear/StatusChip';
-import { formatUsage, formatWearChange } from '../gear/wearText';
+import { findEffectiveFittingDay, formatUsage, formatWearChange } from '../gear/wearText';
 
 interface PartChecklistProps {
   parts: PartWear[];
@@ -14,8 +15,18 @@ interface PartChecklistProps {
 }
 
 export function PartChecklist({ parts, preview, value, onChange, error }: PartChecklistProps) {
+  const format = useFormat();
+
+  function describeResult(before: PartWear, after: PartWear): string {
+    const fittingDay = findEffectiveFittingDay(after);
+    const change = formatWearChange(before, after);
+    return fittingDay ? `${change} · counts from ${format.day(fittingDay, 'short')}` : change;
+  }
+
   return (
-    <Field label="Parts serviced" error={error}>
+    <>
+      {/* The error precedes the list, which can be taller than the screen. */}
+      <Field label={`Parts serviced on ${preview.gear.name}`} error={error} />
       <Group>
         {parts.map((before) => {
           const { id } = before.part;
@@ -25,9 +36,7 @@ export function PartChecklist({ parts, preview, value, onChange, error }: PartCh
             <CheckRow
               key={id}
               title={partLabel(before.part)}
-              detail={
-                isSelected || after.ticks !== before.ticks ? formatWearChange(before, after) : formatUsage(before)
-              }
+              detail={isSelected || after.ticks !== before.ticks ? describeResult(before, after) : formatUsage(before)}
               trailing={<StatusChip wear={after} />}
               value={isSelected}
               onChange={(isChecked) => onChange(isChecked ? [...value, id] : value.filter((partId) => partId !== id))}
@@ -35,6 +44,6 @@ export function PartChecklist({ parts, preview, value, onChange, error }: PartCh
           );
         })}
       </Group>
-    </Field>
+    </>
   );
 }

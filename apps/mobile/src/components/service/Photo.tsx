@@ -6,6 +6,8 @@ import { useAccount, useAppSelector } from '../../hooks/useAccount';
 import { loadPhotoUri } from '../../lib/wear/photoFiles';
 import { Icon, Text } from '../common';
 
+export const THUMBNAIL_SIZE = 56;
+
 interface PhotoProps {
   /** Undefined while loading, and null when unavailable. */
   uri: string | null | undefined;
@@ -59,6 +61,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
     borderRadius: radius.tile,
   },
-  thumbnail: { width: 64, height: 64 },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
   full: { width: '100%', aspectRatio: 4 / 3 },
 });

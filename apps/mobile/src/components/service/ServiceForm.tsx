@@ -13,7 +13,7 @@ import { PartChecklist } from './PartChecklist';
 import { PhotoField } from './PhotoField';
 import { useServiceForm, type ServiceFormProps } from './useServiceForm';
 
-function DeleteServiceButton({ record, onDeleted }: { record: ServiceRecord; onDeleted(): void }) {
+function DeleteServiceButton({ record, onDeleting }: { record: ServiceRecord; onDeleting(): void }) {
   const account = useAccount();
   const { confirm } = useDialog();
   const remove = useAction(async () => {
@@ -24,8 +24,8 @@ function DeleteServiceButton({ record, onDeleted }: { record: ServiceRecord; onD
       destructive: true,
     });
     if (!isConfirmed) return;
+    onDeleting();
     await deleteServiceRecord(account, record);
-    onDeleted();
   });
   return <IconButton label="Delete service" icon="trash-can-outline" onPress={remove.run} />;
 }
@@ -42,8 +42,12 @@ export function ServiceForm(props: ServiceFormProps) {
   const releaseGuard = useLeaveGuard(formState.isDirty);
   const showToast = useToast();
 
-  function closeForm(message: string) {
-    showToast(message);
+  function changeDate(nextDate: string) {
+    setDate(nextDate);
+    setOrder(nextDate === initialValues.date ? initialValues.order : 'after');
+  }
+
+  function closeForm() {
     releaseGuard();
     goBack(`/gear/${gear.id}`);
   }
@@ -51,7 +55,8 @@ export function ServiceForm(props: ServiceFormProps) {
   const save = useAction(
     handleSubmit(async (values) => {
       await saveService(values);
-      closeForm(record ? 'Service updated' : 'Service logged');
+      showToast(record ? 'Service updated' : 'Service logged');
+      closeForm();
     }),
   );
 
@@ -62,7 +67,7 @@ export function ServiceForm(props: ServiceFormProps) {
   return (
     <Screen
       title={record ? 'Edit Service' : 'Log Service'}
-      action={record && <DeleteServiceButton record={record} onDeleted={() => closeForm('Service deleted')} />}
+      action={record && <DeleteServiceButton record={record} onDeleting={closeForm} />}
       footer={<Button label="Save" busy={save.busy} onPress={save.run} />}
     >
       <PartChecklist
@@ -72,7 +77,7 @@ export function ServiceForm(props: ServiceFormProps) {
         onChange={setPartIds}
         error={formState.errors.partIds?.message}
       />
-      <DateField label="Date" value={date} onChange={setDate} error={formState.errors.date?.message} />
+      <DateField label="Date" value={date} onChange={changeDate} error={formState.errors.date?.message} />
       {needsOrder && (
         <Field
           label={`Before or after that day’s ${getActivityNoun(gear)}?`}

@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks/useAccount';
 import { IconTile, Row, Text, type IconName } from '../common';
 import { SplitLine } from '../gear/SplitLine';
 import { SyncChip } from '../sync/SyncChip';
-import { StoredPhoto } from './Photo';
+import { StoredPhoto, THUMBNAIL_SIZE } from './Photo';
 import { formatServiceTitle } from './serviceText';
 
 function getServiceIcon({ kind, source }: ServiceRecord): IconName {
@@ -20,9 +20,16 @@ export function ServiceRow({ service, parts }: { service: ServiceRecord; parts: 
       title={formatServiceTitle(service, parts)}
       detail={[format.day(service.date), service.shopName].filter(Boolean).join(' · ')}
       leading={
-        <IconTile name={getServiceIcon(service)} tone={service.source === 'shop' ? 'snow' : 'action'} size={44} />
+        service.photoUrl ? (
+          <StoredPhoto photoUrl={service.photoUrl} size="thumbnail" />
+        ) : (
+          <IconTile
+            name={getServiceIcon(service)}
+            tone={service.source === 'shop' ? 'snow' : 'action'}
+            size={THUMBNAIL_SIZE}
+          />
+        )
       }
-      trailing={service.photoUrl ? <StoredPhoto photoUrl={service.photoUrl} size="thumbnail" /> : undefined}
       onPress={() => router.push(`/service/${service.id}`)}
     >
       {service.note ? (

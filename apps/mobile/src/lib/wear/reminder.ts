@@ -61,10 +61,7 @@ export function watchReminder(account: Account, reminders: Reminders, onError: (
     const json = JSON.stringify(reminder);
     if (json === appliedJson) return;
     appliedJson = json;
-    (reminder ? reminders.schedule(reminder) : reminders.cancel()).catch((error: unknown) => {
-      appliedJson = undefined;
-      onError(error);
-    });
+    (reminder ? reminders.schedule(reminder) : reminders.cancel()).catch(onError);
   }
 
   const unsubscribers = [account.store.subscribe(applyReminder), preference.weekday.subscribe(applyReminder)];

@@ -1,5 +1,6 @@
 import { GEAR_COLLECTIONS, type Gear, type GearInput, type GearPatch } from '@bikeskilog/core/api';
 import { inheritsStartingHours, standardParts } from '@bikeskilog/core/wear';
+import { removeUnusedPhotoFiles } from '../../lib/wear/photoFiles';
 import type { Account } from '../account';
 import { changedFields, merge, put, remove } from '../queue/write';
 import { selectAll, selectRecord } from '../selectors';
@@ -34,14 +35,15 @@ export async function editGear(account: Account, gear: Gear, patch: Omit<GearPat
   });
 }
 
-export function deleteGear(account: Account, gear: Gear): Promise<void> {
+export async function deleteGear(account: Account, gear: Gear): Promise<void> {
   const state = account.store.getState();
-  const belongings = GEAR_COLLECTIONS.map((collection) =>
+  const childRemovals = GEAR_COLLECTIONS.map((collection) =>
     remove(
       collection,
       selectAll[collection](state).flatMap(({ id, gearId }) => (gearId === gear.id ? id : [])),
     ),
   );
-  const effects = [remove('gear', [gear.id]), ...belongings];
-  return account.write({ title: `Delete ${gear.name}`, method: 'DELETE', path: `/gear/${gear.id}`, effects });
+  const effects = [remove('gear', [gear.id]), ...childRemovals];
+  await account.write({ title: `Delete ${gear.name}`, method: 'DELETE', path: `/gear/${gear.id}`, effects });
+  await removeUnusedPhotoFiles(account);
 }
