@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
 import { formatHours, formatNumber } from '@bikeskilog/core/format';
 import type { PeriodStats, TotalsBySport } from '@bikeskilog/core/stats';
-import { space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useAccount';
-import { Group, Stat } from '../common';
+import { Group } from '../common';
 import { BarChart, type Series } from './BarChart';
+import { StatGrid } from './StatGrid';
 
 const SEC_PER_HOUR = 3600;
 
@@ -35,13 +34,7 @@ export function PeriodSummary({ stats }: { stats: PeriodStats }) {
   ];
   return (
     <>
-      <View style={styles.totals}>
-        {totals.map((total) => (
-          <View key={total.label} style={styles.cell}>
-            <Stat {...total} />
-          </View>
-        ))}
-      </View>
+      <StatGrid stats={totals} />
       <Group>
         <BarChart
           title="Hours"
@@ -61,8 +54,3 @@ export function PeriodSummary({ stats }: { stats: PeriodStats }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  totals: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginBottom: space.xs },
-  cell: { minWidth: '33.3%', paddingRight: space.xs },
-});

@@ -49,7 +49,20 @@ export function StatsScreen() {
   }
 
   return (
-    <Screen title="Stats" tab refresh={refresh}>
+    <Screen
+      title="Stats"
+      tab
+      refresh={refresh}
+      action={
+        <Button
+          label="Trail times"
+          icon="trophy-outline"
+          kind="secondary"
+          size="thumb"
+          onPress={() => router.push('/trail')}
+        />
+      }
+    >
       <Segmented<PeriodKind> tabs label="Period" options={PERIOD_LABELS} value={kind} onChange={setKind} />
       <PeriodPager
         kind={kind}
