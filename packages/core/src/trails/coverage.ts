@@ -1,6 +1,7 @@
 import type { LatLon } from '../geo';
+import type { IndexRange } from '../track/columns';
 import { MATCH_RADIUS_M } from './geometry';
-import type { IndexRange, StepIndex } from './stepIndex';
+import type { StepIndex } from './stepIndex';
 
 /** Returns the index of the first element of `sorted` that is greater than `value`. */
 function findUpperBound(sorted: readonly number[], value: number): number {

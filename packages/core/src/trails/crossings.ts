@@ -1,7 +1,8 @@
 import type { LatLon } from '../geo';
 import type { TrackPoint } from '../track';
+import type { IndexRange } from '../track/columns';
 import { MATCH_RADIUS_M } from './geometry';
-import type { IndexRange, StepIndex } from './stepIndex';
+import type { StepIndex } from './stepIndex';
 
 /** A visit to a trail's endpoint lasts until the track leaves this radius, so jitter cannot split it in two. */
 export const VISIT_RADIUS_M = 40;

@@ -1,7 +1,7 @@
 import { RuleError } from '../activity';
 import type { Trail, TrailInput } from '../api';
 import { distanceM, encodePolyline, lonStep, type LatLon } from '../geo';
-import type { Segment, Track } from '../track';
+import { isUplift, type Segment, type Track } from '../track';
 
 /** A track matches a trail where it is within this distance of it. */
 export const MATCH_RADIUS_M = 25;
@@ -12,8 +12,6 @@ export const MAX_TRAIL_LENGTH_M = 200_000;
 const MIN_VERTEX_SPACING_M = 8;
 
 export type TrailGeometry = Pick<Trail, 'polyline' | 'lengthM'>;
-
-export const isRiddenSegment = ({ kind }: Segment): boolean => kind === 'pedaled' || kind === 'descent';
 
 /** Returns the distance along `line` at each of its points. */
 export function accumulateDistances(line: readonly LatLon[]): Float64Array {
@@ -69,7 +67,7 @@ export function extractTrailGeometry(
   const overlapsRange = (startIdx: number, endIdx: number) =>
     points[startIdx].t < endSec && points[endIdx].t > startSec;
 
-  if (segments.some((segment) => !isRiddenSegment(segment) && overlapsRange(segment.startIdx, segment.endIdx))) {
+  if (segments.some((segment) => isUplift(segment.kind) && overlapsRange(segment.startIdx, segment.endIdx))) {
     throw new RuleError('endAt', 'A trail cannot include a lift or a shuttle');
   }
   const isJump = (index: number) => distanceM(points[index - 1], points[index]) > 2 * MATCH_RADIUS_M;

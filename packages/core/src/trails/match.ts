@@ -1,15 +1,15 @@
 import { distanceM, type LatLon } from '../geo';
-import type { Segment, Track } from '../track';
+import { isUplift, type Segment, type Track } from '../track';
+import type { IndexRange } from '../track/columns';
+import { MAX_GAP_SEC, MAX_SPEED_MPS } from '../track/steps';
 import { measureCoverage } from './coverage';
 import { findCrossings, VISIT_RADIUS_M, type Crossing, type IndexedTrack } from './crossings';
-import { accumulateDistances, isRiddenSegment, MATCH_RADIUS_M, measureLine, sampleLine } from './geometry';
-import { createStepIndex, type IndexRange } from './stepIndex';
+import { accumulateDistances, MATCH_RADIUS_M, measureLine, sampleLine } from './geometry';
+import { createStepIndex } from './stepIndex';
 
 const MIN_COVERAGE = 0.9;
 const SAMPLE_SPACING_M = 5;
 const MAX_SAMPLE_COUNT = 500;
-/** A longer gap between two fixes is a pause. */
-const MAX_GAP_SEC = 15 * 60;
 /** Sparse fixes cut corners, but a traversal is never shorter than this fraction of its trail. */
 const MIN_LENGTH_RATIO = 0.25;
 /** Switchbacks can pass the end of a trail several times before reaching it. */
@@ -26,13 +26,19 @@ export interface Traversal {
 /** `costM` ranks the candidates for the same lap. Lower is better. */
 type Candidate = Traversal & { costM: number };
 
-/** Splits the ridden part of `track` at every pause, lift and shuttle. */
-function findRiddenRanges({ points, pauses }: Track, segments: readonly Segment[]): IndexRange[] {
+/** Splits the ridden part of `track` at every pause, position jump, lift and shuttle. */
+function findRiddenRanges(
+  { points, pauses }: Track,
+  segments: readonly Segment[],
+  distances: Float64Array,
+): IndexRange[] {
   const resumeIndexes = new Set(pauses);
   const ranges: IndexRange[] = [];
-  for (const { startIdx, endIdx } of segments.filter(isRiddenSegment)) {
+  for (const { startIdx, endIdx } of segments.filter(({ kind }) => !isUplift(kind))) {
     for (let index = startIdx + 1; index <= endIdx; index++) {
-      if (resumeIndexes.has(index) || points[index].t - points[index - 1].t > MAX_GAP_SEC) continue;
+      const stepSec = points[index].t - points[index - 1].t;
+      const stepM = distances[index] - distances[index - 1];
+      if (resumeIndexes.has(index) || stepSec > MAX_GAP_SEC || stepM > MAX_SPEED_MPS * stepSec) continue;
       const lastRange = ranges.at(-1);
       if (lastRange?.endIdx === index - 1) lastRange.endIdx = index;
       else ranges.push({ startIdx: index - 1, endIdx: index });
@@ -91,9 +97,10 @@ export function createTrailMatcher(
   track: Track,
   segments: readonly Segment[],
 ): (line: readonly LatLon[]) => Traversal[] {
-  const ranges = findRiddenRanges(track, segments);
-  if (ranges.length === 0) return () => [];
   const { points } = track;
-  const indexedTrack = { points, distances: accumulateDistances(points), index: createStepIndex(points) };
+  const distances = accumulateDistances(points);
+  const ranges = findRiddenRanges(track, segments, distances);
+  if (ranges.length === 0) return () => [];
+  const indexedTrack = { points, distances, index: createStepIndex(points) };
   return (line) => ranges.flatMap((range) => selectBestPerLap(findCandidates(indexedTrack, range, line)));
 }

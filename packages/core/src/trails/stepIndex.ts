@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 import { lonStep, METERS_PER_DEGREE, RADIANS, type LatLon } from '../geo';
+import type { IndexRange } from '../track/columns';
 
 /** The point of one step that is closest to a position. Step `stepIdx` joins points `stepIdx` and `stepIdx + 1`. */
 export interface StepProjection {
@@ -7,12 +8,6 @@ export interface StepProjection {
   /** 0 at the first point of the step, 1 at the second. */
   fraction: number;
   offsetM: number;
-}
-
-/** Point indexes, both inclusive. */
-export interface IndexRange {
-  startIdx: number;
-  endIdx: number;
 }
 
 /** Builds a spatial index over the steps of a line. `points` must hold at least two points. */
