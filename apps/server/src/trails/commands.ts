@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { OperatorCommand } from '../operator/command';
 import { parseTrailGeoJson, type SharedTrailInput } from './geojson';
-import { loadSharedTrails } from './sharedTrails';
+import { loadSharedTrails, removeSharedTrails } from './sharedTrails';
 
 async function readTrailFile(args: string[]): Promise<SharedTrailInput[]> {
   if (args.length !== 1) throw new Error(`Expected 1 argument, the path of a GeoJSON file, got ${args.length}`);
@@ -21,6 +21,15 @@ export const trailCommands: OperatorCommand[] = [
     async run(db, args) {
       const { addedCount, updatedCount, unchangedCount } = await loadSharedTrails(db, await readTrailFile(args));
       return `Shared trails: ${addedCount} added, ${updatedCount} updated, ${unchangedCount} unchanged`;
+    },
+  },
+  {
+    name: 'remove-trails',
+    usage: 'FILE  Deletes the shared trails in a GeoJSON file, and all times on them',
+    async run(db, args) {
+      const inputs = await readTrailFile(args);
+      const removedCount = await removeSharedTrails(db, inputs);
+      return `Shared trails: ${removedCount} removed, ${inputs.length - removedCount} not found`;
     },
   },
 ];

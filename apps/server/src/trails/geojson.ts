@@ -62,7 +62,8 @@ function parseFeature(feature: unknown): SharedTrailInput {
       throw new Error(`line ${index + 1} of the MultiLineString does not start where line ${index} ends`);
     }
   }
-  const { polyline, lengthM } = encodeTrailGeometry(lines.flat());
+  const vertices = lines.flat().filter((vertex, index, all) => index === 0 || distanceM(all[index - 1], vertex) > 0);
+  const { polyline, lengthM } = encodeTrailGeometry(vertices);
   if (lengthM < MIN_TRAIL_LENGTH_M || lengthM > MAX_TRAIL_LENGTH_M) {
     throw new Error(`expected a length from ${MIN_TRAIL_LENGTH_M} to ${MAX_TRAIL_LENGTH_M} m, got ${lengthM} m`);
   }

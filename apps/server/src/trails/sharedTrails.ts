@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { and, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, notExists, or, sql } from 'drizzle-orm';
 import { decodePolyline, distanceM } from '@bikeskilog/core/geo';
 import { oneOf } from '../account/account';
 import type { Row } from '../account/collections';
+import { writeAccount } from '../account/write';
 import type { Db } from '../db/connect';
 import type { SharedTrailInput } from './geojson';
 import { enqueueTrailMatching } from './jobs';
 import { getEndpointColumns } from './spatial';
-import { rideBounds, trails } from './tables';
+import { rideBounds, trailEfforts, trails } from './tables';
 
 const INSERT_BATCH_SIZE = 1000;
 const MAX_START_SHIFT_M = 1000;
@@ -87,4 +88,25 @@ export function loadSharedTrails(db: Db, inputs: SharedTrailInput[]): Promise<Lo
       unchangedCount: inputs.length - changedRows.length,
     };
   });
+}
+
+/** Deletes the stored versions of `inputs`, and returns their number. Loading them again restores the efforts. */
+export async function removeSharedTrails(db: Db, inputs: SharedTrailInput[]): Promise<number> {
+  const trailIds = (await findStoredVersions(db, inputs)).flatMap((stored) => stored?.id ?? []);
+  const isOnRemovedTrail = oneOf(trailEfforts.trailId, trailIds);
+  const hasNoEfforts = notExists(db.select().from(trailEfforts).where(eq(trailEfforts.trailId, trails.id)));
+
+  // A cascading delete would bypass the change feed. The loop repeats if a ride is timed on a trail in the meantime.
+  while ((await db.$count(trails, oneOf(trails.id, trailIds))) > 0) {
+    const owners = await db.selectDistinct({ userId: trailEfforts.userId }).from(trailEfforts).where(isOnRemovedTrail);
+    for (const { userId } of owners) {
+      await writeAccount(db, userId, async (account) => {
+        const removedEfforts = await account.remove('trailEfforts', isOnRemovedTrail);
+        const riddenTrailIds = removedEfforts.map((effort) => effort.trailId);
+        account.announce('trails', riddenTrailIds, true);
+      });
+    }
+    await db.delete(trails).where(and(oneOf(trails.id, trailIds), hasNoEfforts));
+  }
+  return trailIds.length;
 }

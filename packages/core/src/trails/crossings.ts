@@ -1,4 +1,4 @@
-import type { LatLon } from '../geo';
+import { distanceM, lonStep, RADIANS, type LatLon } from '../geo';
 import type { TrackPoint } from '../track';
 import type { IndexRange } from '../track/columns';
 import { MATCH_RADIUS_M } from './geometry';
@@ -8,6 +8,10 @@ import type { StepIndex } from './stepIndex';
 export const VISIT_RADIUS_M = 40;
 /** Approaching an endpoint more slowly than this is waiting. Pushing a bike is about twice as fast. */
 const MIN_APPROACH_MPS = 0.3;
+/** A trail's direction at an endpoint is measured over at least this distance. */
+const BEARING_RADIUS_M = 10;
+
+type Endpoint = 'start' | 'end';
 
 export interface IndexedTrack {
   points: readonly TrackPoint[];
@@ -27,18 +31,36 @@ export interface Crossing {
   offsetM: number;
 }
 
+/** Radians clockwise from north. */
+const getBearing = (from: LatLon, to: LatLon) =>
+  Math.atan2(lonStep(from.lon, to.lon) * Math.cos(from.lat * RADIANS), to.lat - from.lat);
+
+/** Returns the position of one endpoint of `line`, and the direction of travel there. */
+function locateEndpoint(line: readonly LatLon[], endpoint: Endpoint) {
+  const position = endpoint === 'start' ? line[0] : line[line.length - 1];
+  const isOutsideRadius = (vertex: LatLon) => distanceM(vertex, position) > BEARING_RADIUS_M;
+  const bearing =
+    endpoint === 'start'
+      ? getBearing(position, line.find(isOutsideRadius) ?? position)
+      : getBearing(line.findLast(isOutsideRadius) ?? position, position);
+  return { position, bearing };
+}
+
 /**
- * Returns one crossing for each visit to `position`: the closest approach, with waiting left outside the trail. So
- * the start is crossed when the rider last leaves it, and the end when the rider first reaches it.
+ * Returns one crossing for each visit to `endpoint` of `line`: the closest approach, with waiting and turning around
+ * left outside the trail. So the start is crossed when the rider last leaves it, and the end on first reaching it.
  */
 export function findCrossings(
   { points, distances, index }: IndexedTrack,
   range: IndexRange,
-  position: LatLon,
-  endpoint: 'start' | 'end',
+  line: readonly LatLon[],
+  endpoint: Endpoint,
 ): Crossing[] {
+  const { position, bearing } = locateEndpoint(line, endpoint);
+  const isBackward = (stepIdx: number) => Math.cos(getBearing(points[stepIdx], points[stepIdx + 1]) - bearing) < 0;
   const timeWeight = endpoint === 'start' ? -MIN_APPROACH_MPS : MIN_APPROACH_MPS;
-  const getCost = ({ offsetM, timeSec }: Crossing) => offsetM + timeWeight * timeSec;
+  const getCost = ({ stepIdx, offsetM, timeSec }: Crossing) =>
+    offsetM + timeWeight * timeSec + (isBackward(stepIdx) ? MATCH_RADIUS_M : 0);
 
   const bestByVisit = new Map<number, Crossing>();
   let visitNumber = 0;

@@ -48,8 +48,8 @@ function findRiddenRanges(
 }
 
 function findCandidates(track: IndexedTrack, range: IndexRange, line: readonly LatLon[]): Candidate[] {
-  const starts = findCrossings(track, range, line[0], 'start');
-  const ends = findCrossings(track, range, line[line.length - 1], 'end');
+  const starts = findCrossings(track, range, line, 'start');
+  const ends = findCrossings(track, range, line, 'end');
   if (starts.length === 0 || ends.length === 0) return [];
 
   const lengthM = measureLine(line);
