@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import type { TrailEffort } from '@bikeskilog/core/api';
 import { decodeTrack } from '@bikeskilog/core/track';
 import { computeSearchBoxes, findTrailEfforts, isTimedOnTrails } from '@bikeskilog/core/trails';
@@ -6,7 +5,7 @@ import { oneOf } from '../account/account';
 import type { Row } from '../account/collections';
 import type { AccountWrite } from '../account/write';
 import type { MeasuredTrack } from '../activities/measure';
-import { findTrailsInBoxes, storeRideBounds } from './spatial';
+import { indexRideAndFindTrails } from './spatial';
 import { trailEfforts } from './tables';
 
 const getEffortKey = ({ id, startAt, elapsedSec }: TrailEffort) => `${id} ${startAt} ${elapsedSec}`;
@@ -16,20 +15,18 @@ function subtractEfforts(efforts: TrailEffort[], excluded: TrailEffort[]): Trail
   return efforts.filter((effort) => !excludedKeys.has(getEffortKey(effort)));
 }
 
-/** Times `activity` on the trails near `track` and replaces its stored efforts. Unchanged efforts are not rewritten. */
+/** Times `activity` on the trails near its track and replaces `storedEfforts`. Unchanged efforts are not rewritten. */
 export async function storeTrailEfforts(
   account: AccountWrite,
   activity: Row<'activities'>,
   { blob, segments }: Pick<MeasuredTrack, 'blob' | 'segments'>,
+  storedEfforts: TrailEffort[] = [],
 ): Promise<void> {
   if (!isTimedOnTrails(activity)) return;
   const track = decodeTrack(blob);
-  const searchBoxes = computeSearchBoxes(track.points);
-  await storeRideBounds(account, activity.id, searchBoxes);
-  const nearbyTrails = await findTrailsInBoxes(account, searchBoxes);
+  const nearbyTrails = await indexRideAndFindTrails(account, activity.id, computeSearchBoxes(track.points));
   const efforts = nearbyTrails.length === 0 ? [] : findTrailEfforts(activity.id, track, segments, nearbyTrails);
 
-  const storedEfforts = await account.list(trailEfforts, eq(trailEfforts.activityId, activity.id));
   const staleIds = subtractEfforts(storedEfforts, efforts).map((effort) => effort.id);
   if (staleIds.length > 0) await account.remove('trailEfforts', oneOf(trailEfforts.id, staleIds));
   // A shared trail enters a rider's change feed only here, together with an effort on it.

@@ -28,12 +28,15 @@ const positionSchema = z
 const lineSchema = z.array(positionSchema).min(2, 'expected at least 2 positions');
 const featureIdSchema = z.union([z.string(), z.number()], 'expected a string or a number').nullish();
 
+const nameSchema = z
+  .string('expected the trail name as a string')
+  .normalize()
+  .transform((name) => name.replace(/\s+/g, ' '))
+  .pipe(nameField);
+
 const featureSchema = z.object({
   id: featureIdSchema,
-  properties: z.object(
-    { id: featureIdSchema, name: z.string('expected the trail name as a string').normalize().pipe(nameField) },
-    'expected an object with a "name"',
-  ),
+  properties: z.object({ id: featureIdSchema, name: nameSchema }, 'expected an object with a "name"'),
   geometry: z.discriminatedUnion(
     'type',
     [

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { oneOf } from '../account/account';
 import { writeAccount, type AccountWrite } from '../account/write';
@@ -22,7 +23,8 @@ async function retimeRide(account: AccountWrite, activityId: string): Promise<vo
   const activity = await account.find(activities, activityId);
   if (!activity?.trackRef) return;
   const { blob } = await account.get(tracks, activity.trackRef);
-  await storeTrailEfforts(account, activity, { blob, segments: activity.segments });
+  const storedEfforts = await account.list(trailEfforts, eq(trailEfforts.activityId, activityId));
+  await storeTrailEfforts(account, activity, { blob, segments: activity.segments }, storedEfforts);
 }
 
 export const createTrailTasks = (db: Db): Feature['tasks'] => ({

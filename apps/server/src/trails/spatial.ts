@@ -17,18 +17,17 @@ export function getEndpointColumns(polyline: string) {
 /** Matches the shared trails and the private trails of `account`. */
 export const isTrailVisibleTo = (account: Account): SQL => or(isNull(trails.userId), account.owns(trails))!;
 
-export async function storeRideBounds(account: Account, activityId: string, boxes: SearchBox[]): Promise<void> {
+/** Stores the bounds of ride `activityId`, and returns the visible trails that start and end inside its `boxes`. */
+export function indexRideAndFindTrails(account: Account, activityId: string, boxes: SearchBox[]) {
+  const { db, userId } = account;
   const bounds = formatBox(boxes.reduce(mergeBoxes));
-  await account.db
+  const upsertBounds = db
     .insert(rideBounds)
-    .values({ activityId, userId: account.userId, bounds })
+    .values({ activityId, userId, bounds })
     .onConflictDoUpdate({ target: rideBounds.activityId, set: { bounds } });
-}
-
-/** Returns the trails visible to `account` that start and end inside `boxes`. */
-export function findTrailsInBoxes(account: Account, boxes: SearchBox[]) {
   const anyBox = sql`any(${sql.param(boxes.map(formatBox))}::text[]::box[])`;
-  return account.db
+  return db
+    .with(db.$with('stored_bounds').as(upsertBounds))
     .select({ id: trails.id, polyline: trails.polyline })
     .from(trails)
     .where(

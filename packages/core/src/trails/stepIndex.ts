@@ -42,7 +42,8 @@ export function createStepIndex(points: readonly LatLon[]) {
         const dy = points[stepIdx + 1].lat - points[stepIdx].lat;
         const squaredLength = dx * dx + dy * dy;
         const fraction = squaredLength === 0 ? 0 : Math.min(1, Math.max(0, -(x * dx + y * dy) / squaredLength));
-        return { stepIdx, fraction, offsetM: Math.hypot(x + fraction * dx, y + fraction * dy) * METERS_PER_DEGREE };
+        const offsetM = Math.sqrt((x + fraction * dx) ** 2 + (y + fraction * dy) ** 2) * METERS_PER_DEGREE;
+        return { stepIdx, fraction, offsetM };
       }
 
       const isInRange = (stepIdx: number) => stepIdx >= range.startIdx && stepIdx < range.endIdx;

@@ -26,6 +26,7 @@ import {
 import { usePagination } from '../gear/usePagination';
 import { EffortRow } from './EffortRow';
 import { TrailMap } from './TrailMap';
+import { usePollAfterUpload } from './usePollAfterUpload';
 
 const SORT_LABELS = { fastest: 'Fastest', newest: 'Newest' };
 type SortOrder = keyof typeof SORT_LABELS;
@@ -89,6 +90,7 @@ export function TrailScreen({ trailId }: { trailId: string }) {
   const isUploaded = useAppSelector((state) => trailId in state.records.tables.trails);
   const efforts = useAppSelector(selectEfforts).filter((effort) => effort.trailId === trailId);
   const best = useAppSelector(selectPersonalBests).get(trailId);
+  usePollAfterUpload(isUploaded && trail?.shared === false);
   if (!trail) return <MissingScreen what="trail" />;
 
   return (
