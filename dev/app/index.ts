@@ -11,7 +11,7 @@ const base = baseStandIns();
 const recording = createRecordingStandIns(base.services);
 const map = createMapStandIns(base.services);
 const wear = createWearStandIns(base.services);
-const transfer = createTransferStandIns(base.services);
+const transfer = createTransferStandIns();
 const all = [base, recording, map, wear, transfer];
 
 Object.assign(window, { dev: Object.assign({}, ...all.map(({ controls }) => controls)) as object });

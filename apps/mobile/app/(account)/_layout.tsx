@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { Provider } from 'react-redux';
 import { ConnectionWatcher } from '../../src/components/connections/ConnectionWatcher';
 import { WearWatcher } from '../../src/components/gear/WearWatcher';
-import { HealthWatcher } from '../../src/components/health/HealthWatcher';
+import { HealthProvider } from '../../src/components/health/HealthProvider';
 import { RecordingProvider } from '../../src/components/record/RecordingProvider';
 import { AccountContext } from '../../src/hooks/useAccount';
 import { useKeepInSync } from '../../src/hooks/useKeepInSync';
@@ -23,12 +23,13 @@ export default function AccountLayout() {
     <AccountContext value={account}>
       <Provider store={account.store}>
         <RecordingProvider>
-          <Stack screenOptions={{ headerShown: false }} />
+          <HealthProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+          </HealthProvider>
         </RecordingProvider>
         <SyncWatcher />
         <WearWatcher />
         <ConnectionWatcher />
-        <HealthWatcher />
       </Provider>
     </AccountContext>
   );

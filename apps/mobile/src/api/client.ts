@@ -32,7 +32,7 @@ export interface RequestOptions {
   timeoutMs?: number;
 }
 
-async function refusal(response: Response): Promise<ApiError> {
+export async function readApiError(response: Response): Promise<ApiError> {
   const fallback = { code: 'unknown', message: 'The server could not do this. Try again later', fields: {} };
   const { code, message, fields } = parseStored(errorReply, await response.text())?.error ?? fallback;
   return new ApiError(response.status, code, message, fields, Number(response.headers.get('Retry-After')) || 0);
@@ -61,7 +61,7 @@ export function createApiClient({ apiUrl, network }: Pick<BaseServices, 'apiUrl'
         body: body as RequestInit['body'],
         signal: abort.signal,
       });
-      if (!response.ok) throw await refusal(response);
+      if (!response.ok) throw await readApiError(response);
       return await read(response);
     } catch (error) {
       throw error instanceof ApiError ? error : unreachable();

@@ -12,6 +12,6 @@ export function deviceServices(): AppServices {
     ...createRecordingServices(base),
     ...createMapServices(base),
     ...createWearServices(base),
-    ...createTransferServices(base),
+    ...createTransferServices(),
   };
 }

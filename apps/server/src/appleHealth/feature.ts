@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, ne } from 'drizzle-orm';
 import { Router } from 'express';
-import { z } from 'zod';
-import { healthConnectionPatch } from '@bikeskilog/core/api';
+import { disconnectQuery, healthConnectionPatch } from '@bikeskilog/core/api';
 import { removeSource } from '../activities/remove';
 import { connections } from '../connections/tables';
 import type { Context, Feature } from '../context';
@@ -10,7 +9,6 @@ import { parseInput } from '../http/errors';
 import { writing } from '../http/handlers';
 
 const isHealth = eq(connections.provider, 'health');
-const disconnectQuery = z.object({ activities: z.enum(['keep', 'remove']).default('keep') });
 
 /** Stores the connection's state. The phone reads the workouts and sends them to `POST /activities`. */
 export function createAppleHealthFeature({ db }: Context): Feature {

@@ -1,4 +1,0 @@
-// SLOT
-export function HealthWatcher() {
-  return null;
-}
