@@ -8,7 +8,7 @@ import { createSession } from './store/session';
 
 /** Starts the app with the services that an entry point hands in, inside a frame if it gives one. */
 export function registerApp(services: AppServices, Frame: ComponentType<PropsWithChildren> = Fragment): void {
-  const session = createSession(services);
+  const session = createSession(services, services.recorder.detachAccount);
   registerRootComponent(function App() {
     return (
       <ServicesContext value={services}>

@@ -3,7 +3,7 @@ import type { BaseServices } from '@bikeskilog/mobile/src/lib/services/base';
 import type { StandIns } from '../standIns';
 import { BasePanel } from './BasePanel';
 import { download, popupBrowser } from './browser';
-import { clockShiftMs, devClock } from './clock';
+import { devClock, setDevClock } from './clock';
 import { DateInput } from './DateInput';
 import { airplaneMode, devNetwork } from './network';
 import { indexedDbFiles, localKeyValues } from './storage';
@@ -36,7 +36,7 @@ export function baseStandIns(): StandIns<BaseServices> {
     controls: {
       crashReports,
       setAirplaneMode: airplaneMode.set,
-      setClock: (nowMs: number) => clockShiftMs.set(nowMs - Date.now()),
+      setClock: setDevClock,
     },
     panel: <BasePanel apiUrl={apiUrl} />,
   };

@@ -3,6 +3,7 @@ import type { HealthWorkout, TransferServices } from '@bikeskilog/mobile/src/lib
 import { createDemoTrack } from '../../../test/standIns/demoMountain';
 import { createHealthStandIn, createWorkout } from '../../../test/standIns/health';
 import { remembered, type StandIns } from '../standIns';
+import { downloadFile, pickFiles } from './browserFiles';
 
 const WORKOUT_START_HOUR_UTC = 15;
 

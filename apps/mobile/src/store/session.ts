@@ -18,15 +18,19 @@ export interface SessionState {
 }
 
 /** Who is signed in. Only the rider signs out: no trouble with the network or the server does it for them. */
-export function createSession(services: AccountServices & Pick<BaseServices, 'secureStorage' | 'localeUnits'>) {
+export function createSession(
+  services: AccountServices & Pick<BaseServices, 'secureStorage' | 'localeUnits'>,
+  onSignOut?: () => Promise<void>,
+) {
   const { secureStorage, crashes } = services;
   const state = observable<SessionState>({ status: 'loading', account: null });
   const api = createApiClient(services);
   const turn = inTurn();
 
-  async function leave(): Promise<Account | null> {
+  async function closeSession(): Promise<Account | null> {
     const { account } = state.get();
     await secureStorage.removeItem(SESSION_KEY);
+    await onSignOut?.();
     await account?.close();
     state.set({ status: 'ready', account: null });
     return account;
@@ -60,7 +64,7 @@ export function createSession(services: AccountServices & Pick<BaseServices, 'se
     /** The account's data and unsent work stay on the phone for its next sign-in. */
     signOut: () =>
       turn(async () => {
-        const account = await leave();
+        const account = await closeSession();
         // Offline, the token cannot be revoked, but the only copy of it is gone.
         account?.api.send('DELETE', '/auth/session').catch(() => undefined);
       }),
@@ -69,7 +73,7 @@ export function createSession(services: AccountServices & Pick<BaseServices, 'se
     deleteAccount: () =>
       turn(async () => {
         await state.get().account?.api.send('DELETE', '/me', { timeoutMs: 60_000 });
-        const account = await leave();
+        const account = await closeSession();
         if (account) await eraseAccountStorage(account);
       }),
   };

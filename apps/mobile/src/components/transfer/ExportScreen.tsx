@@ -80,7 +80,7 @@ export function ExportScreen() {
         />
       </Group>
       <Field label="File format" hint={FORMAT_HINTS[format]}>
-        <Segmented label="File format" options={FORMAT_LABELS} value={format} onChange={setFormat} />
+        <Segmented<ExportFormat> label="File format" options={FORMAT_LABELS} value={format} onChange={setFormat} />
       </Field>
       {tracklessCount > 0 && <Hint>Left out: {describeActivityCount(tracklessCount)} without a track.</Hint>}
     </Screen>
