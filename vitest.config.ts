@@ -1,17 +1,20 @@
 import { defineConfig } from 'vitest/config';
 import { DATABASE_URL } from './dev/databaseUrl.ts';
 
-/** `npm run check:corpus` sets `CORPUS_DIR`, and then only the checks that need it run. */
-const corpus = Boolean(process.env.CORPUS_DIR);
+/** Directories under test/ that need more than `npm test` does. `--mode NAME` runs only that directory. */
+const SEPARATE_SUITES = ['corpus', 'operations'];
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   test: {
-    include: corpus ? ['test/corpus/**/*.test.ts'] : ['{apps,packages,dev,test}/**/*.test.ts'],
-    exclude: corpus ? [] : ['**/node_modules/**', 'test/corpus/**'],
+    include: [SEPARATE_SUITES.includes(mode) ? `test/${mode}/**/*.test.ts` : '{apps,packages,dev,test}/**/*.test.ts'],
+    exclude: [
+      '**/node_modules/**',
+      ...SEPARATE_SUITES.filter((suite) => suite !== mode).map((suite) => `test/${suite}/**`),
+    ],
     setupFiles: ['test/support/seedProperties.ts'],
     env: { DATABASE_URL },
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { requireAssertions: true, poll: { timeout: 15_000 } },
   },
-});
+}));

@@ -12,6 +12,6 @@ if (!folder || !existsSync(join(folder, 'corpus/score.mjs'))) {
 
 const filters = process.argv.slice(3);
 const options = { stdio: 'inherit', env: { ...process.env, CORPUS_DIR: resolve(folder) } } as const;
-const runs = [spawnSync('npx', ['vitest', 'run', ...filters], options)];
+const runs = [spawnSync('npx', ['vitest', 'run', '--mode', 'corpus', ...filters], options)];
 if (filters.length === 0) runs.push(spawnSync(process.execPath, [join(folder, 'corpus/score.mjs')], options));
 process.exitCode = runs.every(({ status }) => status === 0) ? 0 : 1;
