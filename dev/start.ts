@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execSync, spawn } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { codeIn } from '../test/standIns/mailbox';
 import { createDatabaseIfMissing } from '../test/support/database';
@@ -22,6 +22,7 @@ function giveUp({ code, port, message }: NodeJS.ErrnoException & { port?: number
 }
 
 await createDatabaseIfMissing(DATABASE_URL).catch(giveUp);
+execSync('npm run -s build:web', { cwd: projectPath(''), stdio: 'inherit' });
 const server = await startStandInServer({
   env: { LOG_LEVEL: 'warn', ...process.env, DATABASE_URL, PORT: String(apiPort), CORS_ORIGINS: appUrl },
   logTo: process.stdout,

@@ -1,6 +1,6 @@
 import { trackOfLegs } from '../support/tracks';
 import { answer, devControl, expect, inspectScreen, openTab, press, screen, test } from './support/fixtures';
-import { recordTrack } from './support/recording';
+import { recordTrack, saveRecording } from './support/recording';
 
 const listActivities = (rider) => rider.must('GET', '/activities');
 
@@ -13,8 +13,7 @@ async function saveRideWithResponse(page, server, status) {
 
 async function saveRide(page) {
   await recordTrack(page, trackOfLegs(Date.now() - 3_600_000, [{ sec: 300, speedMps: 5 }]));
-  await press(page, /^Save/);
-  await page.waitForURL(/activity/);
+  await saveRecording(page);
   await page.goto('/activities');
 }
 

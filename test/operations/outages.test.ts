@@ -4,7 +4,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { openAccount } from '@bikeskilog/mobile/src/store/account';
 import { selectUnsent } from '@bikeskilog/mobile/src/store/selectors';
 import { addActivity } from '@bikeskilog/mobile/src/store/writes/activities';
-import { createActivityFile } from '../support/activityFiles';
+import { createActivityFile } from '../support/importSamples';
 import { uploadFile } from '../support/imports';
 import { createPhone } from '../support/phone';
 import { createRider } from '../support/rider';

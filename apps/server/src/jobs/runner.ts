@@ -13,6 +13,8 @@ export function startJobs({ pool, log }: Context, features: Feature[]): Promise<
     pgPool: pool,
     concurrency: 4,
     noHandleSignals: true,
+    // Only batched job results are retried. Unbatched, a database outage is an unhandled rejection that ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: jobLogger(log),
     taskList: Object.assign({}, ...features.map((feature) => feature.tasks)) as TaskList,
     parsedCronItems: parseCronItems(features.flatMap((feature) => feature.schedule ?? [])),
