@@ -1,6 +1,21 @@
 import { expect, type Page } from '@playwright/test';
+import type { Activity } from '@bikeskilog/core/api';
 import type { Track } from '@bikeskilog/core/track';
+import { DEMO_ORIGIN } from '../../standIns/demoMountain';
+import type { Rider } from '../../support/rider';
+import { trackOfLegs } from '../../support/tracks';
 import { devControl, openTab, press, screen } from './fixtures';
+
+export const TEN_MINUTE_RIDE = trackOfLegs(
+  '2025-06-14T08:00:00Z',
+  [{ sec: 600, speedMps: 4, ascentMps: 0.1, turn: 0.2 }],
+  { ...DEMO_ORIGIN, ele: 1000 },
+);
+
+/** The state of the location, wake lock, settings and haptics stand-ins. */
+export const getDeviceState = (page: Page) => devControl<object>(page, 'getRecordingDeviceState');
+
+export const listActivities = (rider: Rider) => rider.must<Activity[]>('GET', '/activities');
 
 /** Opens the Record tab and starts with the preselected gear. The app must show a tab screen. */
 export async function startRecording(page: Page): Promise<void> {
