@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger as JobLogger, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
 import type { Logger } from 'pino';
 import type { Context, Feature } from '../context';
@@ -8,7 +10,9 @@ export const jobLogger = (log: Logger) =>
     if (String(level) === 'error') log.error({ task: scope.taskIdentifier, err: meta?.error }, 'job failed');
   });
 
-export function startJobs({ pool, log }: Context, features: Feature[]): Promise<Runner> {
+const RESTART_DELAY_MS = 5000;
+
+function startRunner({ pool, log }: Context, features: Feature[]): Promise<Runner> {
   return run({
     pgPool: pool,
     concurrency: 4,
@@ -19,4 +23,33 @@ export function startJobs({ pool, log }: Context, features: Feature[]): Promise<
     taskList: Object.assign({}, ...features.map((feature) => feature.tasks)) as TaskList,
     parsedCronItems: parseCronItems(features.flatMap((feature) => feature.schedule ?? [])),
   });
+}
+
+/** Starts the job runner, and restarts it when it stops itself, as it does after a database outage of some minutes. */
+export async function startJobs(context: Context, features: Feature[]): Promise<{ stop(): Promise<void> }> {
+  const controller = new AbortController();
+  const stopRequested = once(controller.signal, 'abort');
+
+  async function superviseRunner(runner: Runner | null): Promise<void> {
+    for (;;) {
+      if (runner) {
+        const hasStoppedItself = await Promise.race([runner.promise.then(() => true), stopRequested.then(() => false)]);
+        if (!hasStoppedItself) return runner.stop();
+      }
+      await Promise.race([sleep(RESTART_DELAY_MS), stopRequested]);
+      if (controller.signal.aborted) return;
+      runner = await startRunner(context, features).catch((err: unknown) => {
+        context.log.error({ err }, 'job runner restart failed');
+        return null;
+      });
+    }
+  }
+
+  const supervision = superviseRunner(await startRunner(context, features));
+  return {
+    stop() {
+      controller.abort();
+      return supervision;
+    },
+  };
 }
