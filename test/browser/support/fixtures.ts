@@ -49,7 +49,8 @@ export async function inspectScreen(page: Page, name: string): Promise<void> {
     await page.waitForTimeout(600);
     await page.screenshot({
       path: `${process.env.SCREENSHOTS}/${name}-${viewport.width}.png`,
-      style: '.dev-handle { display: none }',
+      // The web pages have no handle, and their content security policy forbids an injected style.
+      style: (await page.locator('.dev-handle').count()) > 0 ? '.dev-handle { display: none }' : undefined,
     });
   }
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();

@@ -47,6 +47,7 @@ export const type = {
   chip: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 16 },
   label: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14, letterSpacing: 1.1, textTransform: 'uppercase' },
   smallFigure: figures(18),
+  compactFigure: figures(21),
   figure: figures(27),
   largeFigure: figures(34),
   heroFigure: figures(52),

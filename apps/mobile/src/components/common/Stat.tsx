@@ -8,7 +8,7 @@ interface StatProps {
   value: string;
   unit?: string;
   tone?: Tone;
-  size?: 'figure' | 'largeFigure' | 'clock';
+  size?: 'compactFigure' | 'figure' | 'largeFigure' | 'clock';
   centered?: boolean;
 }
 

@@ -8,6 +8,7 @@ export * from './Group';
 export * from './Icon';
 export * from './Notice';
 export * from './OptionSheet';
+export * from './ProgressBar';
 export * from './Row';
 export * from './Screen';
 export * from './Segmented';

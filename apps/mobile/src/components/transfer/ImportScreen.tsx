@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sportField, type FileOutcome, type FileResult } from '@bikeskilog/core/api';
 import { countOf, SPORT_LABELS } from '@bikeskilog/core/format';
 import { space } from '../../constants/theme';
-import { useAccount, useRecords } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { Button, EmptyState, GroupItem, Notice, Screen, Skeleton, useDialog } from '../common';
+import { ReviewPrompt } from '../connections/ReviewPrompt';
 import { ImportResultRow } from './ImportResultRow';
 import { OutcomeFilter } from './OutcomeFilter';
 import { TransferButton } from './TransferButton';
@@ -34,7 +34,6 @@ export function ImportScreen() {
   const [outcomeFilter, setOutcomeFilter] = useState<FileOutcome | null>(null);
   const { results, hasLoadFailed, reloadResults, loadNextPage } = useImportResults(outcomeFilter);
   const { transfer, failures } = useFileUpload(reloadResults);
-  const hasHistoryToReview = useRecords('activities').some((activity) => activity.inReview);
   const counts = results?.counts ?? {};
   const hasResults = Object.keys(counts).length > 0;
   const isFinished = hasResults && !counts.pending;
@@ -82,14 +81,7 @@ export function ImportScreen() {
           onPress={() => chooseSport.run()}
         />
       )}
-      {isFinished && hasHistoryToReview && (
-        <Notice
-          icon="history"
-          title="Review your history"
-          detail="Say which gear you used, so wear is right"
-          onPress={() => router.push('/review')}
-        />
-      )}
+      {isFinished && <ReviewPrompt />}
       {hasResults && <OutcomeFilter counts={counts} value={outcomeFilter} onChange={setOutcomeFilter} />}
     </View>
   );
