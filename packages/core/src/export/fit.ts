@@ -2,9 +2,10 @@ import { distanceM } from '../geo';
 import { measureRoute, type RoutePoint, type Track, type TrackPoint } from '../track';
 import { getDeviceScale } from '../track/deviceTotals';
 import { createMeasurement, getMeasuredTotals } from '../track/measure';
-import { encodeFitFile, encodeMessages } from '../fit/encoder';
 import {
   DEVELOPMENT_MANUFACTURER,
+  encodeFitFile,
+  encodeMessages,
   EVENT_TYPES,
   EVENTS,
   FILE_TYPES,
@@ -12,7 +13,7 @@ import {
   MESSAGES,
   SPORTS,
   SUB_SPORTS,
-} from '../fit/profile';
+} from '../fit';
 import { splitAtPauses } from './sections';
 import { APP_NAME, type ActivityDetails, type RouteDetails } from './types';
 
@@ -109,7 +110,9 @@ export function writeRouteFit({
   return encodeFitFile([
     encodeFileId(FILE_TYPES.course, lap.startTime),
     encodeMessages(MESSAGES.course, [{ sport: SPORTS.ride, name }]),
-    encodeMessages(MESSAGES.lap, [{ ...lap, timerSec: lap.elapsedSec, distanceM: lengthM, climbM: climbM ?? undefined }]),
+    encodeMessages(MESSAGES.lap, [
+      { ...lap, timerSec: lap.elapsedSec, distanceM: lengthM, climbM: climbM ?? undefined },
+    ]),
     ...encodeTimedRecords(records),
   ]);
 }

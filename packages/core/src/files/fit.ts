@@ -4,8 +4,7 @@ import {
   getFitSportName,
   getFitSubSportName,
 } from 'fit-file-parser/profile';
-import { decodeFitFile, type FitMessages } from '../fit/decoder';
-import { FILE_TYPES, LOCAL_BAROMETER, type FitMessage } from '../fit/profile';
+import { decodeFitFile, FILE_TYPES, LOCAL_BAROMETER, type FitMessage, type FitMessages } from '../fit';
 import { MAX_TRACK_POINTS } from '../track';
 import { isBarometricDevice } from './devices';
 import { createPointLimitError, FileError } from './errors';

@@ -1,4 +1,4 @@
-import { AUTOMATIC_TIMER_TRIGGER, EVENT_TYPES, EVENTS, type FitMessage } from '../fit/profile';
+import { AUTOMATIC_TIMER_TRIGGER, EVENT_TYPES, EVENTS, type FitMessage } from '../fit';
 import { distanceM } from '../geo';
 import { isValidPosition, type RawPoint } from '../track';
 

@@ -1,6 +1,6 @@
 import { Gunzip, strFromU8 } from 'fflate';
 import { inflateWithLimit } from '../bytes';
-import { hasFitHeader } from '../fit/decoder';
+import { hasFitHeader } from '../fit';
 import { FileError, MAX_FILE_BYTES, MAX_UNPACKED_FILE_BYTES } from './errors';
 import { parseFit } from './fit';
 import { createGpxReader } from './gpx';

@@ -11,7 +11,11 @@ export function readRouteFile(bytes: Uint8Array): RouteFile {
   const points = sessions
     .flatMap(({ pointGroups }) => pointGroups.flat())
     .filter(isValidPosition)
-    .map(({ lat, lon, ele }) => ({ lat, lon, ele: quantizeValue(ele, FIELD_FORMATS.ele) ?? null }));
+    .map(({ lat, lon, ele }) => ({
+      lat: quantizeValue(lat, FIELD_FORMATS.lat)!,
+      lon: quantizeValue(lon, FIELD_FORMATS.lon)!,
+      ele: quantizeValue(ele, FIELD_FORMATS.ele) ?? null,
+    }));
   if (points.length < 2) throw new FileError('unreadable', 'The file holds no route: it has fewer than two points');
   return { name: cleanName(name, MAX_ROUTE_NAME_LENGTH), points };
 }

@@ -3,9 +3,9 @@ import type { Setting, Sport } from '../api';
 /** The first match decides, so the sports that contain another's name come first. */
 const SPORT_PATTERNS: [RegExp, Sport | 'other'][] = [
   [/motor|horse|snowmobil|(nordic|cross ?country|xc|roller|water|jet|skate) ?ski/, 'other'],
-  [/cycl|bik(e|ing)|ride\b|\be? ?mtb\b|\bbmx\b/, 'ride'],
   [/snow ?board|splitboard/, 'snowboard'],
   [/(\b|alpine|backcountry)ski(ing)?\b/, 'ski'],
+  [/cycl|bik(e|ing)|ride\b|\be? ?mtb\b|\bbmx\b/, 'ride'],
   [
     /run\b|running|walk|hik(e|ing)|swim|row(ing)?\b|paddl|kayak|canoe|sail|surf|skat(e|ing)|snowshoe|climbing|mountaineering|golf|yoga|training|workout|fitness|transition|driving|flying/,
     'other',

@@ -11,7 +11,7 @@ export interface AltitudeFilter {
   reversalM: number;
 }
 
-const BAROMETER_FILTER: AltitudeFilter = { noiseM: 8, smoothingSec: 0, reversalM: 3 };
+const BAROMETER_FILTER: AltitudeFilter = { noiseM: 8, smoothingSec: 0, reversalM: 3.5 };
 const GPS_RIDE_FILTER: AltitudeFilter = { noiseM: 30, smoothingSec: 30, reversalM: 10 };
 /** Lifts and runs meet at sharp peaks, which a wide mean would cut off. */
 const GPS_SNOW_FILTER: AltitudeFilter = { ...GPS_RIDE_FILTER, smoothingSec: 10 };

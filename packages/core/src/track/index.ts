@@ -1,10 +1,12 @@
 export * from './analyze';
 export * from './blob';
 export { buildTrack, MAX_FIX_ACCURACY_M, type RawPoint } from './builder';
+export { getChange, type IndexRange } from './columns';
 export * from './live';
 export { isValidPosition, MAX_TRACK_POINTS } from './point';
 export * from './route';
 export { MAX_GAP_SEC } from './steps';
 export * from './thumbnail';
+export { sliceTrack } from './trim';
 export * from './types';
 export { isUplift } from './uplifts';

@@ -26,7 +26,7 @@ export function trackThumbnail({ points }: Track, { firstIdx, lastIdx }: Pick<Tr
     INITIAL_TOLERANCE * Math.max(getExtent(vertices.map(({ x }) => x)), getExtent(vertices.map(({ y }) => y)));
   do {
     // `simplify` returns a subset of the objects that it is given.
-    vertices = simplify(vertices, tolerance) as typeof vertices;
+    vertices = simplify(vertices, tolerance, true) as typeof vertices;
     tolerance *= TOLERANCE_GROWTH;
   } while (vertices.length > MAX_THUMBNAIL_POINTS);
   return encodePolyline(vertices);
