@@ -98,7 +98,9 @@ test('an imported snow day counts once it is confirmed', async ({ page, rider })
 
 test('deleting a ride asks first, then removes it and its wear', async ({ page, rider }) => {
   const bike = await rider.addGear();
-  await openActivity(page, rider, { gearId: bike.id });
+  await rider.addActivity({ gearId: bike.id });
+  await page.goto('/activities');
+  await screen(page).getByTestId('activity-row').click();
   await chooseMenuItem(page, 'Delete');
   await answer(page, 'Cancel');
   await pollWearHours(rider, bike.id, 'chain').toBe(1);

@@ -163,11 +163,7 @@ test.describe('replay', { tag: '@replay' }, () => {
     await expect(getFigure(page, /^Lifted: 3\d\d m$/)).toBeVisible();
     await expect(screen(page).getByTestId('chart-uplift')).toBeAttached();
     await expect(screen(page).getByTestId('map-uplift').first()).toBeAttached();
-    await expect(
-      screen(page)
-        .getByText(/0\.17 h/)
-        .first(),
-    ).toBeVisible();
+    await expect(screen(page).getByTestId('activity-wear-row').filter({ hasText: 'Chain' })).toContainText('+0.17 h');
     expect((await rider.part(bike.id, 'chain')).wearHours).toBeCloseTo(40 / 60, 2);
     await inspectScreen(page, 'activity-flipped');
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { activityPatch, type Flip } from '@bikeskilog/core/api';
-import { analyzeTrack } from '@bikeskilog/core/track';
+import { analyzeTrack, type Track } from '@bikeskilog/core/track';
 import { getAnalysis, type AnalysisInputs } from '@bikeskilog/mobile/src/lib/activity/analysisCache';
 import { appendFlip, getTimeRange, summarizeSegments } from '@bikeskilog/mobile/src/lib/activity/segments';
 import { getTrim, moveTrimEdge, stepTrimEdge } from '@bikeskilog/mobile/src/lib/activity/trim';
@@ -10,7 +10,7 @@ import { CLIMB, DESCENT, legsArbitrary, SHUTTLE } from '../support/legs';
 import { trackOfLegs } from '../support/tracks';
 
 const START_AT = '2024-09-14T08:00:00Z';
-const RIDE: AnalysisInputs = { sport: 'ride', setting: 'outdoor', flips: [], trim: null };
+const RIDE: AnalysisInputs = { sport: 'ride', flips: [], trim: null };
 const track = trackOfLegs(START_AT, [CLIMB, DESCENT, SHUTTLE, DESCENT]);
 const analysis = analyzeTrack(track, RIDE);
 
@@ -20,21 +20,44 @@ const createFlip = (startIdx: number, endIdx: number, kind: Flip['kind']) => ({
 });
 
 describe('segments', () => {
+  function listSegments(ride: Track, overrides: Partial<AnalysisInputs> = {}) {
+    const inputs = { ...RIDE, ...overrides };
+    return summarizeSegments(ride, analyzeTrack(ride, inputs), inputs);
+  }
+
   test('are numbered by kind', () => {
-    const names = summarizeSegments(analysis, 'ride').map(({ name }) => name);
+    const names = summarizeSegments(track, analysis, RIDE).map(({ name }) => name);
     expect(names).toEqual(['Climb 1', 'Descent 1', 'Shuttle 1', 'Descent 2']);
   });
 
   test('add up to the totals', () => {
-    const segments = summarizeSegments(analysis, 'ride');
+    const segments = summarizeSegments(track, analysis, RIDE);
     expect(segments.reduce((sum, { movingSec }) => sum + movingSec, 0)).toBe(3600);
     expect(segments.reduce((sum, { distanceM }) => sum + distanceM, 0)).toBeCloseTo(analysis.totals.distanceM, -1);
   });
 
   test('list as many runs as the totals of a snow day count', () => {
-    const snowDay = analyzeTrack(createDemoTrack('snow', Date.parse(START_AT), 1), { sport: 'ski' });
-    const runs = summarizeSegments(snowDay, 'ski').filter(({ name }) => name.startsWith('Run'));
-    expect(runs.at(-1)?.name).toBe(`Run ${snowDay.totals.runs}`);
+    const snowDay = createDemoTrack('snow', Date.parse(START_AT), 1);
+    const runs = listSegments(snowDay, { sport: 'ski' }).filter(({ name }) => name.startsWith('Run'));
+    expect(runs.at(-1)?.name).toBe(`Run ${analyzeTrack(snowDay, { sport: 'ski' }).totals.runs}`);
+  });
+
+  test('omit a short flat and list a long one', () => {
+    const ride = trackOfLegs(START_AT, [CLIMB, { sec: 40, speedMps: 5 }, DESCENT, { sec: 400, speedMps: 5 }]);
+    expect(listSegments(ride).map(({ name }) => name)).toEqual(['Climb 1', 'Descent 1', 'Flat 1']);
+  });
+
+  test('list a short flat that was flipped', () => {
+    const ride = trackOfLegs(START_AT, [{ sec: 40, speedMps: 5 }, CLIMB]);
+    expect(listSegments(ride, { flips: [createFlip(0, 40, 'pedaled')] })[0].name).toBe('Flat 1');
+  });
+
+  test('gain nothing across a pause', () => {
+    const ride = trackOfLegs(START_AT, [{ sec: 600, speedMps: 5 }]);
+    const points = ride.points.map((point, index) =>
+      index < 300 ? point : { ...point, t: point.t + 3600, ele: 1400 },
+    );
+    expect(listSegments({ ...ride, points, pauses: [300] })).toMatchObject([{ name: 'Flat 1', gainM: 0 }]);
   });
 });
 

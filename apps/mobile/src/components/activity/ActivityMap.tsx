@@ -1,9 +1,8 @@
 import { memo, useMemo } from 'react';
-import type { Track, TrackAnalysis } from '@bikeskilog/core/track';
-import { isUplift } from '../../lib/activity/segments';
+import { isUplift, sliceTrack, type IndexRange, type Track, type TrackAnalysis } from '@bikeskilog/core/track';
 import { clamp } from '../../lib/replay/timeline';
 import { TrackMap } from '../map/TrackMap';
-import type { IndexRange, TrackMapProps } from '../map/types';
+import type { TrackMapProps } from '../map/types';
 
 interface ActivityMapProps extends Omit<TrackMapProps, 'points' | 'count' | 'breaks' | 'uplifts' | 'live'> {
   track: Track;
@@ -20,13 +19,12 @@ export const ActivityMap = memo(function ActivityMap(props: ActivityMapProps) {
   const { track, analysis, highlight, cursor, onPickPoint, ...mapProps } = props;
   const { firstIdx, lastIdx, segments } = analysis;
 
-  const points = useMemo(() => track.points.slice(firstIdx, lastIdx + 1), [track, firstIdx, lastIdx]);
-  const breaks = useMemo(
-    () => track.pauses.filter((index) => index > firstIdx && index <= lastIdx).map((index) => index - firstIdx),
+  const keptTrack = useMemo(
+    () => sliceTrack(track, { startIdx: firstIdx, endIdx: lastIdx }),
     [track, firstIdx, lastIdx],
   );
   const uplifts = useMemo(
-    () => segments.filter(isUplift).map((segment) => shiftRange(segment, -firstIdx)),
+    () => segments.filter(({ kind }) => isUplift(kind)).map((segment) => shiftRange(segment, -firstIdx)),
     [segments, firstIdx],
   );
   const shiftedHighlight = useMemo(() => highlight && shiftRange(highlight, -firstIdx), [highlight, firstIdx]);
@@ -45,8 +43,8 @@ export const ActivityMap = memo(function ActivityMap(props: ActivityMapProps) {
   return (
     <TrackMap
       {...mapProps}
-      points={points}
-      breaks={breaks}
+      points={keptTrack.points}
+      breaks={keptTrack.pauses}
       uplifts={uplifts}
       highlight={shiftedHighlight}
       cursor={shiftedCursor}

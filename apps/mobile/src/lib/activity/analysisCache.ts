@@ -1,23 +1,30 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import type { Activity } from '@bikeskilog/core/api';
 import { analyzeTrack, type Track, type TrackAnalysis } from '@bikeskilog/core/track';
 
-export type AnalysisInputs = Pick<Activity, 'sport' | 'setting' | 'flips' | 'trim'>;
+export type AnalysisInputs = Pick<Activity, 'sport' | 'flips' | 'trim'>;
 
-const cache = new WeakMap<Track, { key: string; analysis: TrackAnalysis }>();
+/** Editing a trim uses three analyses: without a trim, with the saved trim and with the new one. */
+const MAX_ANALYSES_PER_TRACK = 3;
+
+const analyzers = new WeakMap<Track, (inputs: AnalysisInputs) => TrackAnalysis>();
 
 /** Lists values in a fixed order, because the server may return an object's keys in another order. */
-function getCacheKey({ sport, setting, flips, trim }: AnalysisInputs): string {
+function getCacheKey({ sport, flips, trim }: AnalysisInputs): string {
   const flipValues = flips.map((flip) => [flip.startAt, flip.endAt, flip.kind]);
-  return JSON.stringify([sport, setting, trim?.startAt, trim?.endAt, flipValues]);
+  return JSON.stringify([sport, trim?.startAt, trim?.endAt, flipValues]);
 }
 
-/** Memoizes the latest analysis of `track`, so that an edit, its render and its confirmation share one result. */
-export function getAnalysis(track: Track, inputs: AnalysisInputs): TrackAnalysis {
-  const key = getCacheKey(inputs);
-  const cached = cache.get(track);
-  if (cached?.key === key) return cached.analysis;
+function createAnalyzer(track: Track) {
+  return lruMemoize((inputs: AnalysisInputs) => analyzeTrack(track, inputs), {
+    maxSize: MAX_ANALYSES_PER_TRACK,
+    equalityCheck: (a: AnalysisInputs, b: AnalysisInputs) => getCacheKey(a) === getCacheKey(b),
+  });
+}
 
-  const analysis = analyzeTrack(track, inputs);
-  cache.set(track, { key, analysis });
-  return analysis;
+/** Memoizes `analyzeTrack`, so that an edit, its render and its confirmation by the server share one result. */
+export function getAnalysis(track: Track, inputs: AnalysisInputs): TrackAnalysis {
+  const analyze = analyzers.get(track) ?? createAnalyzer(track);
+  analyzers.set(track, analyze);
+  return analyze(inputs);
 }

@@ -1,8 +1,7 @@
 import type { Activity, ActivityTotals } from '@bikeskilog/core/api';
 import { formatClock, formatHoursMinutes, formatNumber, localTime, type Formatter } from '@bikeskilog/core/format';
-import type { TrackAnalysis } from '@bikeskilog/core/track';
+import { getChange, type IndexRange, type TrackAnalysis } from '@bikeskilog/core/track';
 import { getLengthM } from '../replay/timeline';
-import { getChange, type PointRange } from './segments';
 
 export interface Figure {
   label: string;
@@ -64,7 +63,7 @@ export function getDetailFigures(activity: Activity, analysis: TrackAnalysis | n
 }
 
 /** Previews a trim that keeps `range` of the `untrimmed` analysis. */
-export function getRangeFigures(untrimmed: TrackAnalysis, range: PointRange, format: Formatter): Figure[] {
+export function getRangeFigures(untrimmed: TrackAnalysis, range: IndexRange, format: Formatter): Figure[] {
   const keptM = getChange(untrimmed.profile.distanceM, range);
   return [
     { label: 'Moving', value: formatClock(getChange(untrimmed.profile.movingSec, range)) },

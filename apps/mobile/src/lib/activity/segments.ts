@@ -1,10 +1,18 @@
-import type { Flip, Sport, Trim } from '@bikeskilog/core/api';
-import type { Segment, Track, TrackAnalysis } from '@bikeskilog/core/track';
+import type { Activity, Flip, Sport, Trim } from '@bikeskilog/core/api';
+import {
+  getChange,
+  type IndexRange,
+  type Segment,
+  type Track,
+  type TrackAnalysis,
+  type TrackProfile,
+} from '@bikeskilog/core/track';
 
-/** An unassisted segment that gains less than this is listed as flat. */
+/** A `pedaled` segment under either threshold is listed as flat. */
 const MIN_CLIMB_GAIN_M = 15;
-
-export type PointRange = Pick<Segment, 'startIdx' | 'endIdx'>;
+const MIN_CLIMB_GRADE = 0.015;
+/** Shorter flats, such as lift queues and summits, are not listed. */
+const MIN_LISTED_FLAT_M = 500;
 
 export interface SegmentSummary extends Segment {
   /** The kind and its ordinal, such as "Climb 2". */
@@ -15,15 +23,22 @@ export interface SegmentSummary extends Segment {
   gainM: number | null;
 }
 
-export const getChange = (column: Float64Array, range: PointRange): number =>
-  column[range.endIdx] - column[range.startIdx];
+type MeasuredSegment = Omit<SegmentSummary, 'name'>;
 
-export const isUplift = ({ kind }: Pick<Segment, 'kind'>): boolean => kind === 'lift' || kind === 'shuttle';
+/** Sums only moving steps: an elevation change during a pause or a stop was not ridden. */
+function getGainM({ eleM, movingSec }: TrackProfile, { startIdx, endIdx }: IndexRange): number | null {
+  if (!eleM) return null;
+  let gainM = 0;
+  for (let index = startIdx + 1; index <= endIdx; index++) {
+    if (movingSec[index] > movingSec[index - 1]) gainM += eleM[index] - eleM[index - 1];
+  }
+  return gainM;
+}
 
-export const isFlat = ({ kind, gainM }: Pick<SegmentSummary, 'kind' | 'gainM'>): boolean =>
-  kind === 'pedaled' && (gainM ?? 0) < MIN_CLIMB_GAIN_M;
+export const isFlat = ({ kind, gainM, distanceM }: MeasuredSegment): boolean =>
+  kind === 'pedaled' && (gainM ?? 0) < Math.max(MIN_CLIMB_GAIN_M, MIN_CLIMB_GRADE * distanceM);
 
-function getKindLabel(segment: Pick<SegmentSummary, 'kind' | 'gainM'>, sport: Sport): string {
+function getKindLabel(segment: MeasuredSegment, sport: Sport): string {
   if (segment.kind === 'lift') return 'Lift';
   if (segment.kind === 'shuttle') return 'Shuttle';
   if (segment.kind === 'descent') return sport === 'ride' ? 'Descent' : 'Run';
@@ -31,30 +46,41 @@ function getKindLabel(segment: Pick<SegmentSummary, 'kind' | 'gainM'>, sport: Sp
   return isFlat(segment) ? 'Flat' : 'Climb';
 }
 
-export function summarizeSegments({ segments, profile }: TrackAnalysis, sport: Sport): SegmentSummary[] {
+/** The rows of the segment list. A flipped segment is always listed, so that it can be flipped back. */
+export function summarizeSegments(
+  track: Track,
+  { segments, profile }: TrackAnalysis,
+  { sport, flips }: Pick<Activity, 'sport' | 'flips'>,
+): SegmentSummary[] {
+  const isFlipped = (segment: Segment) => flips.some((flip) => coversRange(flip, getTimeRange(track, segment)));
   const labelCounts = new Map<string, number>();
-  return segments.map((segment) => {
-    const gainM = profile.eleM && getChange(profile.eleM, segment);
-    const label = getKindLabel({ kind: segment.kind, gainM }, sport);
-    const ordinal = (labelCounts.get(label) ?? 0) + 1;
-    labelCounts.set(label, ordinal);
-    return {
+  return segments
+    .map((segment) => ({
       ...segment,
-      name: `${label} ${ordinal}`,
       distanceM: getChange(profile.distanceM, segment),
       movingSec: getChange(profile.movingSec, segment),
-      gainM,
-    };
-  });
+      gainM: getGainM(profile, segment),
+    }))
+    .filter((segment) => !isFlat(segment) || segment.distanceM >= MIN_LISTED_FLAT_M || isFlipped(segment))
+    .map((segment) => {
+      const label = getKindLabel(segment, sport);
+      const ordinal = (labelCounts.get(label) ?? 0) + 1;
+      labelCounts.set(label, ordinal);
+      return { ...segment, name: `${label} ${ordinal}` };
+    });
 }
 
 /** Converts a range of point indexes to UTC instants, the form in which flips and trims are stored. */
-export function getTimeRange({ points }: Track, { startIdx, endIdx }: PointRange): Trim {
+export function getTimeRange({ points }: Track, { startIdx, endIdx }: IndexRange): Trim {
   const getInstant = (index: number) => new Date(points[index].t * 1000).toISOString();
   return { startAt: getInstant(startIdx), endAt: getInstant(endIdx) };
 }
 
+function coversRange(outer: Trim, inner: Trim): boolean {
+  return outer.startAt <= inner.startAt && inner.endAt <= outer.endAt;
+}
+
 /** Appends `flip` and drops the earlier flips that it covers, so that repeated flipping does not grow the list. */
 export function appendFlip(flips: readonly Flip[], flip: Flip): Flip[] {
-  return [...flips.filter(({ startAt, endAt }) => startAt < flip.startAt || endAt > flip.endAt), flip];
+  return [...flips.filter((earlier) => !coversRange(flip, earlier)), flip];
 }

@@ -1,8 +1,7 @@
-import { scaleLinear } from 'd3-scale';
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 import { formatNumber, type Formatter } from '@bikeskilog/core/format';
-import type { Segment, TrackAnalysis } from '@bikeskilog/core/track';
-import { isUplift } from '../activity/segments';
+import { isUplift, type Segment, type TrackAnalysis } from '@bikeskilog/core/track';
 import { findIndexAtDistance, getLengthM, interpolateAt } from './timeline';
 
 /** The smallest range of the elevation axis, so that a flat ride looks flat. */
@@ -50,11 +49,12 @@ function getElevationDomain(minM: number, maxM: number): [number, number] {
   return [minM - rangeM * BOTTOM_MARGIN_FRACTION, minM + rangeM];
 }
 
-/** Only the last tick names the `unit`. */
-function buildTicks(values: number[], getPosition: (value: number) => number, unit: string): ChartTick[] {
+/** Builds about `count` ticks at round values, and at least two. Only the last one names the `unit`. */
+function buildTicks(scale: ScaleLinear<number, number>, count: number, unit: string): ChartTick[] {
+  const values = scale.ticks(scale.ticks(count).length < 2 ? count + 1 : count);
   return values.map((value, index) => {
     const text = Number.isInteger(value) ? formatNumber(value) : String(value);
-    return { position: getPosition(value), label: index === values.length - 1 ? `${text} ${unit}` : text };
+    return { position: scale(value), label: index === values.length - 1 ? `${text} ${unit}` : text };
   });
 }
 
@@ -76,8 +76,8 @@ export function buildChartLayout(
     for (let x = Math.floor(getX(startIdx)) + 1; x < endX; x++) indexes.push(getIndex(x));
     return [...indexes, endIdx];
   }
-  const upliftSamples = analysis.segments.filter(isUplift).map(getSampleIndexes);
-  const unassistedSamples = analysis.segments.filter((segment) => !isUplift(segment)).map(getSampleIndexes);
+  const upliftSamples = analysis.segments.filter(({ kind }) => isUplift(kind)).map(getSampleIndexes);
+  const unassistedSamples = analysis.segments.filter(({ kind }) => !isUplift(kind)).map(getSampleIndexes);
 
   const values = [...upliftSamples, ...unassistedSamples].flat().map((index) => interpolateAt(column, index));
   const [min, max] = [Math.min(...values), Math.max(...values)];
@@ -97,8 +97,8 @@ export function buildChartLayout(
     height,
     unassisted: buildPaths(unassistedSamples),
     uplift: buildPaths(upliftSamples),
-    xTicks: buildTicks(xScale.ticks(width / X_TICK_SPACING), xScale, system.long),
-    yTicks: buildTicks(yScale.ticks(Y_TICK_COUNT), yScale, unit),
+    xTicks: buildTicks(xScale, width / X_TICK_SPACING, system.long),
+    yTicks: buildTicks(yScale, Y_TICK_COUNT, unit),
     getX,
     getY,
     getIndex,

@@ -24,7 +24,7 @@ const gearTypeOf = (account: Account, gearId: string | null | undefined) =>
 
 const needsOf = ({ gearId }: { gearId?: string | null }) => (gearId ? [gearId] : []);
 
-function getTrackFields(track: Track, activity: AnalysisInputs) {
+function getTrackFields(track: Track, activity: AnalysisInputs & Pick<Activity, 'setting'>) {
   const analysis = getAnalysis(track, activity);
   return { ...analysis.totals, thumbnail: activity.setting === 'outdoor' ? trackThumbnail(track, analysis) : null };
 }

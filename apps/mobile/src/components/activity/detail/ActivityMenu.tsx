@@ -15,7 +15,7 @@ export function ActivityMenu({ activity, canTrim }: { activity: Activity; canTri
   const items: MenuItem[] = [
     {
       title: 'Trim',
-      detail: 'Cut off the start or the end, such as the drive home',
+      detail: 'Cut either end, such as the drive home',
       icon: 'content-cut',
       disabled: !canTrim,
       onPress: () => router.push(`/activity/${activity.id}/trim`),

@@ -1,7 +1,8 @@
 import { Stack } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { needsGear } from '@bikeskilog/core/activity';
 import type { Activity } from '@bikeskilog/core/api';
 import { localDay, SPORT_LABELS } from '@bikeskilog/core/format';
@@ -9,16 +10,16 @@ import { mapColors, space } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useAccount';
 import { getAnalysis } from '../../../lib/activity/analysisCache';
 import { getDetailFigures, getHeadlineFigures } from '../../../lib/activity/figures';
-import { summarizeSegments, type SegmentSummary } from '../../../lib/activity/segments';
-import { goBack } from '../../../lib/navigation';
+import type { SegmentSummary } from '../../../lib/activity/segments';
 import { hasMovement } from '../../../lib/replay/timeline';
-import { Screen, Section } from '../../common';
+import { Notice, Screen, Section } from '../../common';
 import { TrailTimes } from '../../trails/TrailTimes';
 import { ActivityMap } from '../ActivityMap';
 import { FigureGrid, FigureRow } from '../Figures';
 import { ReplayCard } from '../replay/ReplayCard';
 import { useReplay } from '../replay/useReplay';
 import { TrackLoadState } from '../TrackLoadState';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { useTrack } from '../useTrack';
 import { ActivityMenu } from './ActivityMenu';
 import { DuplicateNotice } from './DuplicateNotice';
@@ -26,14 +27,28 @@ import { GearAndConditions } from './GearAndConditions';
 import { SegmentList } from './SegmentList';
 import { SourceSection } from './SourceSection';
 import { TrackHint } from './TrackHint';
+import { useSegmentSelection } from './useSegmentSelection';
 
-/** The height in points that the map leaves for the title bar, figures and replay card, if the window allows. */
-const RESERVED_HEIGHT = 490;
-const MIN_MAP_HEIGHT = 210;
+/** The map takes this fraction of the safe area's height, or less if the content under it needs the room. */
+const MAP_HEIGHT_FRACTION = 0.42;
+/** The height in points of the title bar, the headline figures and the replay card. */
+const MIN_CONTENT_HEIGHT = 345;
+const MIN_MAP_HEIGHT = 150;
 
+function useMapHeight(): number {
+  const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  return Math.max(
+    MIN_MAP_HEIGHT,
+    Math.min(Math.round(safeHeight * MAP_HEIGHT_FRACTION), safeHeight - MIN_CONTENT_HEIGHT),
+  );
+}
+
+/** The map is outside the scroll view, so that a chosen segment is always visible and panning never scrolls. */
 export function ActivityScreen({ activity }: { activity: Activity }) {
   const format = useFormat();
-  const { height: windowHeight } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
+  const mapHeight = useMapHeight();
   const { track, status, retry } = useTrack(activity.trackRef);
   const analysis = track && getAnalysis(track, activity);
   const replay = useReplay(analysis);
@@ -43,18 +58,10 @@ export function ActivityScreen({ activity }: { activity: Activity }) {
   const isFullScreen = isFullScreenRequested && isMapped;
   usePreventRemove(isFullScreen, () => setFullScreenRequested(false));
 
-  // The selection is a point index, so that it survives a flip that changes the segment boundaries.
-  const [selectedIndex, setSelectedIndex] = useState(-1);
-  const segments = useMemo(
-    () => (analysis ? summarizeSegments(analysis, activity.sport) : []),
-    [analysis, activity.sport],
-  );
-  const selectedSegment =
-    segments.find(({ startIdx, endIdx }) => startIdx <= selectedIndex && selectedIndex < endIdx) ?? null;
-
-  function selectSegment(segment: SegmentSummary | null) {
+  const { segments, selectedSegment, selectSegment } = useSegmentSelection(activity, track, analysis);
+  function handleSelectSegment(segment: SegmentSummary | null) {
     replay.reset();
-    setSelectedIndex(segment ? (segment.startIdx + segment.endIdx) / 2 : -1);
+    selectSegment(segment);
   }
 
   // Fixed at mount, so that the pickers do not move when the rider answers them.
@@ -64,16 +71,15 @@ export function ActivityScreen({ activity }: { activity: Activity }) {
   const replayCard = canReplay && (
     <ReplayCard analysis={analysis} replay={replay} highlight={selectedSegment} canFollow={isMapped} />
   );
-  const mapHeight = Math.max(MIN_MAP_HEIGHT, windowHeight - RESERVED_HEIGHT);
 
   return (
     <Screen
       bare
-      title={format.day(localDay(activity), 'long')}
+      title={format.day(localDay(activity), isNarrow ? 'medium' : 'long')}
       header={isFullScreen ? null : undefined}
       action={<ActivityMenu activity={activity} canTrim={canReplay} />}
-      onBack={() => goBack('/activities')}
     >
+      {/* On iOS, a swipe to the right anywhere would otherwise go back instead of scrubbing or panning. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {isMapped && (
         <View style={[styles.map, isFullScreen ? styles.fill : { height: mapHeight }]}>
@@ -99,6 +105,9 @@ export function ActivityScreen({ activity }: { activity: Activity }) {
         <ScrollView testID="activity-content" contentContainerStyle={styles.content}>
           <FigureRow figures={getHeadlineFigures(activity, analysis, format)} />
           {activity.duplicateOf !== null && <DuplicateNotice activity={activity} originalId={activity.duplicateOf} />}
+          {!activity.confirmed && (
+            <Notice icon="snowflake-alert" title="Not counted yet" detail="Confirm the gear and the snow below." />
+          )}
           {replayCard}
           <TrackLoadState status={status} retry={retry} />
           <TrackHint activity={activity} analysis={analysis} />
@@ -107,13 +116,13 @@ export function ActivityScreen({ activity }: { activity: Activity }) {
           <Section title="Details">
             <FigureGrid figures={getDetailFigures(activity, analysis, format)} />
           </Section>
-          {track && canReplay && (
+          {track && segments.length > 0 && (
             <SegmentList
               activity={activity}
               track={track}
               segments={segments}
               selectedSegment={selectedSegment}
-              onSelect={selectSegment}
+              onSelect={handleSelectSegment}
             />
           )}
           {!showsPickersFirst && <GearAndConditions activity={activity} />}

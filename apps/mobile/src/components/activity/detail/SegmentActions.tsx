@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import type { Activity, Flip } from '@bikeskilog/core/api';
-import type { Track } from '@bikeskilog/core/track';
+import { isUplift, type Track } from '@bikeskilog/core/track';
 import { space } from '../../../constants/theme';
-import { appendFlip, getTimeRange, isUplift, type SegmentSummary } from '../../../lib/activity/segments';
+import { appendFlip, getTimeRange, type SegmentSummary } from '../../../lib/activity/segments';
 import { Button, Segmented, Text } from '../../common';
 import { useEditActivity } from './useActivityActions';
 
@@ -17,7 +17,7 @@ export function SegmentActions({ activity, track, segment }: SegmentActionsProps
   const editAction = useEditActivity(activity);
   const timeRange = getTimeRange(track, segment);
   const isRide = activity.sport === 'ride';
-  const canNameTrail = isRide && activity.setting === 'outdoor' && !isUplift(segment);
+  const canNameTrail = isRide && activity.setting === 'outdoor' && !isUplift(segment.kind);
   if (segment.kind === 'descent' && !canNameTrail) return null;
 
   const flipSegment = (kind: Flip['kind']) =>

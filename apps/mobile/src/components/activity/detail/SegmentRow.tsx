@@ -1,11 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatStopwatch, type Formatter } from '@bikeskilog/core/format';
-import type { SegmentKind } from '@bikeskilog/core/track';
+import { isUplift, type SegmentKind } from '@bikeskilog/core/track';
 import { colors } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useAccount';
 import { formatGrade } from '../../../lib/activity/figures';
-import { isFlat, isUplift, type SegmentSummary } from '../../../lib/activity/segments';
+import { isFlat, type SegmentSummary } from '../../../lib/activity/segments';
 import { IconTile, Row, Text, type IconName } from '../../common';
 
 const KIND_ICONS: Record<SegmentKind, IconName> = {
@@ -37,7 +37,7 @@ export function SegmentRow({ segment, isSelected, onPress, children }: PropsWith
         aria-expanded={isSelected}
         title={segment.name}
         detail={formatMeasures(segment, format)}
-        leading={<IconTile name={icon} tone={isUplift(segment) ? 'uplift' : 'track'} size={40} />}
+        leading={<IconTile name={icon} tone={isUplift(segment.kind) ? 'uplift' : 'track'} size={40} />}
         trailing={<Text kind="smallFigure">{formatStopwatch(segment.movingSec)}</Text>}
         onPress={onPress}
       />

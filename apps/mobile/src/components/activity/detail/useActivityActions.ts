@@ -36,7 +36,7 @@ export function useDeleteActivity(activity: Activity) {
     });
     if (!isConfirmed) return;
     // Navigating first avoids a flash of the "Not found" screen.
-    goBack('/activities');
+    goBack();
     await deleteActivity(account, activity);
     showToast(`${sportLabel} deleted`);
   });

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import type { TrackAnalysis } from '@bikeskilog/core/track';
+import type { IndexRange, TrackAnalysis } from '@bikeskilog/core/track';
 import { space, tint } from '../../../constants/theme';
 import type { ChartLayout } from '../../../lib/replay/chartLayout';
 import { findIndexAtTime } from '../../../lib/replay/timeline';
 import { Card, Text } from '../../common';
-import type { IndexRange } from '../../map/types';
 import { AccessibleSlider } from '../chart/AccessibleSlider';
 import { ChartCursor } from '../chart/ChartCursor';
 import { ProfileChart } from '../chart/ProfileChart';

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Activity } from '@bikeskilog/core/api';
 import { SPORT_LABELS } from '@bikeskilog/core/format';
 import type { Track, TrackAnalysis } from '@bikeskilog/core/track';
@@ -21,10 +21,6 @@ import { FigureRow } from '../Figures';
 import { TrimHandles } from './TrimHandles';
 import { TrimStepper } from './TrimStepper';
 
-/** The height in points that the map leaves for the title bar, controls and footer, if the window allows. */
-const RESERVED_HEIGHT = 570;
-const MIN_MAP_HEIGHT = 160;
-
 interface TrimEditorProps {
   activity: Activity;
   track: Track;
@@ -36,7 +32,6 @@ export function TrimEditor({ activity, track, untrimmed }: TrimEditorProps) {
   const account = useAccount();
   const format = useFormat();
   const showToast = useToast();
-  const { height: windowHeight } = useWindowDimensions();
 
   const saved = getAnalysis(track, activity);
   const [range, setRange] = useState({ startIdx: saved.firstIdx, endIdx: saved.lastIdx });
@@ -75,18 +70,16 @@ export function TrimEditor({ activity, track, untrimmed }: TrimEditorProps) {
     <Screen bare title={`Trim ${SPORT_LABELS[activity.sport].toLowerCase()}`} footer={footer}>
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {activity.setting === 'outdoor' && (
-        <View style={{ height: Math.max(MIN_MAP_HEIGHT, windowHeight - RESERVED_HEIGHT) }}>
-          <ActivityMap
-            label="Map of the part to keep"
-            track={track}
-            analysis={untrimmed}
-            highlight={trim && !isDragging ? range : null}
-            cursor={dragCursor}
-            style={styles.map}
-          />
-        </View>
+        <ActivityMap
+          label="Map of the part to keep"
+          track={track}
+          analysis={untrimmed}
+          highlight={trim && !isDragging ? range : null}
+          cursor={dragCursor}
+          style={styles.map}
+        />
       )}
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView style={styles.controls} contentContainerStyle={styles.content}>
         <FigureRow figures={getRangeFigures(untrimmed, range, format)} />
         <Card style={styles.card}>
           <Text kind="detail">Drag the handles around the part to keep. You can undo a trim at any time.</Text>
@@ -105,7 +98,8 @@ export function TrimEditor({ activity, track, untrimmed }: TrimEditorProps) {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1 },
+  map: { flex: 1, minHeight: 160 },
+  controls: { flexGrow: 0 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   card: { padding: space.md },
 });

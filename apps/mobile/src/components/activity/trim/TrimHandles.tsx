@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { IndexRange } from '@bikeskilog/core/track';
 import { colors, radius, tint } from '../../../constants/theme';
-import type { PointRange } from '../../../lib/activity/segments';
 import { moveTrimEdge, type TrimEdge } from '../../../lib/activity/trim';
 import type { ChartLayout } from '../../../lib/replay/chartLayout';
 import type { Timeline } from '../../../lib/replay/timeline';
@@ -14,8 +14,8 @@ const GRIP_WIDTH = 16;
 interface TrimHandlesProps {
   layout: ChartLayout;
   timeline: Timeline;
-  range: PointRange;
-  onChange(range: PointRange): void;
+  range: IndexRange;
+  onChange(range: IndexRange): void;
   /** Receives the index of the dragged edge, then null when the drag ends. */
   onDrag(index: number | null): void;
 }

@@ -1,6 +1,4 @@
-import { useMemo } from 'react';
 import type { Activity } from '@bikeskilog/core/api';
-import { analyzeTrack } from '@bikeskilog/core/track';
 import { getAnalysis } from '../../../lib/activity/analysisCache';
 import { hasMovement } from '../../../lib/replay/timeline';
 import { Hint, Screen } from '../../common';
@@ -10,11 +8,7 @@ import { TrimEditor } from './TrimEditor';
 
 export function TrimScreen({ activity }: { activity: Activity }) {
   const { track, status, retry } = useTrack(activity.trackRef);
-  const untrimmed = useMemo(() => {
-    if (!track) return null;
-    // The cache holds one analysis for each track, and Activity Detail still shows the trimmed one.
-    return activity.trim ? analyzeTrack(track, { ...activity, trim: null }) : getAnalysis(track, activity);
-  }, [track, activity]);
+  const untrimmed = track && getAnalysis(track, { ...activity, trim: null });
 
   if (track && untrimmed && hasMovement(untrimmed)) {
     return <TrimEditor activity={activity} track={track} untrimmed={untrimmed} />;

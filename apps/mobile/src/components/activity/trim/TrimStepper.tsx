@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatClock } from '@bikeskilog/core/format';
-import type { Track } from '@bikeskilog/core/track';
+import type { IndexRange, Track } from '@bikeskilog/core/track';
 import { space } from '../../../constants/theme';
-import type { PointRange } from '../../../lib/activity/segments';
 import { stepTrimEdge, TRIM_STEP_SEC, type TrimEdge } from '../../../lib/activity/trim';
 import type { Timeline } from '../../../lib/replay/timeline';
 import { IconButton, Text } from '../../common';
@@ -16,8 +15,8 @@ interface TrimStepperProps {
   track: Track;
   timeline: Timeline;
   utcOffsetMin: number;
-  range: PointRange;
-  onChange(range: PointRange): void;
+  range: IndexRange;
+  onChange(range: IndexRange): void;
 }
 
 /** Shows the local time of one edge of the trim, with buttons for fine adjustment. */
