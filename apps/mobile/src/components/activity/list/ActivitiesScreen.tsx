@@ -8,6 +8,7 @@ import { useRefresh } from '../../../hooks/useRefresh';
 import { buildListItems, type ListItem } from '../../../lib/activity/listItems';
 import { selectActivitiesNewestFirst } from '../../../store/selectors';
 import { Button, EmptyState, GroupItem, Screen } from '../../common';
+import { ReviewPrompt } from '../../connections/ReviewPrompt';
 import { WhenLoaded } from '../../sync/WhenLoaded';
 import { ActivityRow } from './ActivityRow';
 import { MonthHeading } from './MonthHeading';
@@ -58,6 +59,7 @@ export function ActivitiesScreen() {
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        ListHeaderComponent={ReviewPrompt}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
         refreshControl={<RefreshControl {...refresh} tintColor={colors.secondary} />}
