@@ -44,7 +44,7 @@ test('a shuttle ride shows its figures, segments and source', async ({ page, rid
   await expect(screen(page).getByTestId('segment-row')).toHaveText([/Climb 1/, /Descent 1/, /Shuttle 1/, /Descent 2/]);
   await expect(getSegmentRow(page, 'Climb 1')).toHaveText(/3\.6 km · \+3\d\d m · 10%(29|30):\d\d/);
   await expect(screen(page).getByText('Imported from Garmin')).toBeVisible();
-  await expect(screen(page).getByText('Edge 840')).toBeVisible();
+  await expect(screen(page).getByText('Garmin Edge 840')).toBeVisible();
   await inspectScreen(page, 'activity');
 });
 

@@ -10,10 +10,16 @@ function describeSource(source: Source): string {
   return `Imported from ${source === 'file' ? 'a file' : SOURCE_LABELS[source]}`;
 }
 
+/** Garmin's attribution terms require the brand and the model together. */
+function describeDevice({ source, deviceName }: Activity): string | undefined {
+  if (!deviceName) return undefined;
+  return source === 'garmin' && !/garmin/i.test(deviceName) ? `${SOURCE_LABELS.garmin} ${deviceName}` : deviceName;
+}
+
 /** The activity's origin and upload state, and its trim if it has one. */
 export function SourceSection({ activity }: { activity: Activity }) {
   const editAction = useEditActivity(activity);
-  const { source, deviceName, trim, utcOffsetMin } = activity;
+  const { source, trim, utcOffsetMin } = activity;
   const formatTime = (instant: string) => localTime({ startAt: instant, utcOffsetMin });
 
   return (
@@ -21,7 +27,7 @@ export function SourceSection({ activity }: { activity: Activity }) {
       <Group>
         <Row
           title={describeSource(source)}
-          detail={deviceName ?? undefined}
+          detail={describeDevice(activity)}
           leading={<Icon name={source === 'recorded' ? 'cellphone' : 'tray-arrow-down'} tone="secondary" />}
         >
           <View style={styles.chip}>
