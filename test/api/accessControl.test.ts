@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 import { encodePolyline } from '@bikeskilog/core/geo';
 import { importFile } from '../support/imports';
 import { createMinimalGpx } from '../support/importSamples';
+import { createImage } from '../support/photos';
 import { httpClient } from '../support/rider';
 import { startTestServer } from '../support/server';
 import { buildEstimateInput, buildWorkInput, createShop } from '../support/shop';
@@ -12,9 +12,7 @@ import { waitUntil } from '../support/waitUntil';
 
 const START_AT = '2026-06-01T08:00:00.000Z';
 const TRACK = trackOfLegs(START_AT, [{ sec: 600, speedMps: 5 }]);
-const JPEG = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'green' } })
-  .jpeg()
-  .toBuffer();
+const JPEG = await createImage().jpeg().toBuffer();
 
 const PUBLIC_ROUTES = [
   'GET /health',

@@ -66,7 +66,7 @@ test.describe('Import files', () => {
 
   test('a zip ends in the review step', async ({ page }) => {
     await chooseFiles(page, { 'export.zip': zipSync({ 'activities/1.fit': FIT_RIDE }) });
-    await press(page, /^Review your history/);
+    await press(page, /^Review 1 imported activity/);
     await expect(page).toHaveURL('/review');
   });
 
