@@ -1,8 +1,8 @@
 import { describe, expect } from 'vitest';
 import { ROUTE_PROVIDERS } from '@bikeskilog/core/api';
 import { readRouteFile } from '@bikeskilog/core/files';
-import { encodeRoutePoints } from '@bikeskilog/core/route';
 import { getConnection } from '../../support/connections';
+import { addRoute } from '../../support/routes';
 import { test } from './fixtures';
 
 const POINTS = [
@@ -11,8 +11,6 @@ const POINTS = [
   { lat: 46.22, lon: 7.31, ele: 1060 },
 ];
 
-const addRoute = (rider, name = 'Ridge loop', points = POINTS) =>
-  rider.must('POST', '/routes', { name, ...encodeRoutePoints(points) });
 const sendRoute = (rider, route, provider) => rider.post(`/routes/${route.id}/send`, { provider });
 const listRouteNames = (account) => [...account.routes.values()].map((route) => route.name);
 
@@ -22,14 +20,14 @@ describe.each(ROUTE_PROVIDERS)('%s', (name) => {
     const route = await addRoute(rider);
     expect((await sendRoute(rider, route, name)).status).toBe(204);
     expect((await sendRoute(rider, route, name)).status).toBe(204);
-    expect(listRouteNames(account)).toEqual(['Ridge loop']);
+    expect(listRouteNames(account)).toEqual(['Sunday loop']);
   });
 
   test('simultaneous sends make one copy', async ({ rider, connectProvider }) => {
     const account = await connectProvider(name);
     const route = await addRoute(rider);
     await Promise.all(Array.from({ length: 10 }, () => sendRoute(rider, route, name)));
-    expect(listRouteNames(account)).toEqual(['Ridge loop']);
+    expect(listRouteNames(account)).toEqual(['Sunday loop']);
   });
 
   test('a renamed route replaces its copy', async ({ rider, connectProvider }) => {
@@ -47,7 +45,7 @@ describe.each(ROUTE_PROVIDERS)('%s', (name) => {
     await sendRoute(rider, route, name);
     account.routes.clear();
     await sendRoute(rider, route, name);
-    expect(listRouteNames(account)).toEqual(['Ridge loop']);
+    expect(listRouteNames(account)).toEqual(['Sunday loop']);
   });
 
   test('a missing permission is named and leaves imports running', async ({ rider, connectProvider }) => {
@@ -62,7 +60,7 @@ test.for(['karoo', 'rwgps'])(
   '%s receives GPX with the points and the name as text',
   async (name, { rider, connectProvider }) => {
     const account = await connectProvider(name);
-    await sendRoute(rider, await addRoute(rider, '<&"/ loop'), name);
+    await sendRoute(rider, await addRoute(rider, '<&"/ loop', POINTS), name);
     const [{ content }] = account.routes.values();
     expect(readRouteFile(Buffer.from(content))).toEqual({ name: '<&"/ loop', points: POINTS });
   },
@@ -121,7 +119,7 @@ test('a Ride with GPS upload whose result was lost is not repeated', async ({ ri
   standIns.rwgps.interceptRequests(/tasks/, (_req, res) => res.sendStatus(503), 1);
   expect((await sendRoute(rider, route, 'rwgps')).status).toBe(502);
   expect((await sendRoute(rider, route, 'rwgps')).status).toBe(204);
-  expect(listRouteNames(account)).toEqual(['Ridge loop']);
+  expect(listRouteNames(account)).toEqual(['Sunday loop']);
 });
 
 test('a Ride with GPS task that completes with an error is a failure', async ({ rider, standIns, connectProvider }) => {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { StandInAccount } from '../../standIns/providers';
 import { expect, screen } from './fixtures';
 
+export const getProviderRow = (page: Page, label: string) => screen(page).getByRole('group', { name: label });
 export const getProviderSwitch = (page: Page, label: string) => screen(page).getByRole('switch', { name: label });
 
 /** Runs `startSignIn`, and resolves with the stand-in's consent page that it opens. */
@@ -28,5 +29,5 @@ export async function connectProvider(page: Page, label: string, account?: Stand
   await page.goto('/settings/connections');
   const consentPage = await openConsentPage(page, () => getProviderSwitch(page, label).click());
   await answerConsent(consentPage, 'Allow', account);
-  await expect(screen(page).getByRole('group', { name: label })).toContainText('Last sync');
+  await expect(getProviderRow(page, label)).toContainText('Last sync');
 }

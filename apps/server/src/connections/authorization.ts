@@ -9,6 +9,7 @@ import type { Context } from '../context';
 import { now } from '../db/columns';
 import { HttpError } from '../http/errors';
 import { convertProviderOutage } from './httpErrors';
+import { logProviderFailure } from './logging';
 import { providerAuthorizations } from './tables';
 
 const AUTHORIZATION_TTL_MS = 15 * 60_000;
@@ -101,7 +102,7 @@ export async function redeemAuthorization(
   try {
     return await provider.exchangeCode({ ...createAuthorizationRequest(context, provider.name, state), code, scope });
   } catch (error) {
-    context.log.warn({ err: error, provider: provider.name }, 'authorization code exchange failed');
+    logProviderFailure(context, provider.name, 'authorization code exchange', error);
     if (hasErrorKind(error, 'revoked')) throw expiredError;
     if (hasErrorKind(error, 'forbidden')) {
       throw new HttpError(400, 'permissionMissing', `Connect ${label} again and allow access to your activities`);

@@ -7,6 +7,7 @@ import { isDue } from './conditions';
 import { createProviderSession, deleteCredential } from './credentials';
 import { enqueueRevocations } from './jobs';
 import { findProvider, isAuthorized } from './lookup';
+import { logProviderFailure } from './logging';
 import { recordRateLimit } from './providerRateLimits';
 import { providerCredentials, providerSyncs } from './tables';
 
@@ -43,7 +44,7 @@ async function revokeCredential(context: Context, credential: Credential): Promi
       const session = createProviderSession(context, provider, { ...credential, credentialId: credential.id });
       await ignoreErrors(['revoked', 'forbidden', 'notFound'], provider.revokeAccess(session));
     } catch (error) {
-      context.log.warn({ err: error, provider: provider.name }, 'token revocation failed');
+      logProviderFailure(context, provider.name, 'token revocation', error);
       await recordRateLimit(context.db, provider.name, error);
       if (credential.revokeAttemptCount + 1 < MAX_ATTEMPT_COUNT) return;
     }

@@ -16,6 +16,7 @@ import { DecryptionError } from './encryption';
 import { convertProviderOutage, createReconnectError } from './httpErrors';
 import { markRevoked } from './lifecycle';
 import { getAuthorizedSync, getProvider, type AuthorizedSync } from './lookup';
+import { logProviderFailure } from './logging';
 import { recordRateLimit } from './providerRateLimits';
 import { routeDeliveries } from './tables';
 
@@ -95,7 +96,7 @@ export async function sendRoute(
     try {
       await provider.sendRoute!(session, upload, delivery);
     } catch (error) {
-      context.log.warn({ err: error, provider: name }, 'route upload failed');
+      logProviderFailure(context, name, 'route upload', error);
       await recordRateLimit(context.db, name, error);
       if (hasErrorKind(error, 'revoked')) await markRevoked(context.db, sync);
       throw convertSendError(name, error);

@@ -33,12 +33,7 @@ function ReconnectNotice({ connection }: { connection: CloudConnection }) {
   const title =
     connection.errorKind === 'revoked' ? `Access to ${label} has ended` : `${label} is not sharing activities`;
   return (
-    <Notice
-      icon="link-variant-off"
-      tone="due"
-      title={title}
-      detail="Sign in again and allow access to carry on importing."
-    >
+    <Notice icon="link-variant-off" tone="due" title={title} detail="Sign in again and allow access to keep importing.">
       <Button
         label="Reconnect"
         spokenLabel={`Reconnect ${label}`}

@@ -39,7 +39,7 @@ export function ConnectionsScreen() {
           </Group>
           <HealthRow />
         </WhenLoaded>
-        <Hint>A ride that arrives from two places counts once.</Hint>
+        <Hint>A ride that arrives from two places counts once. For older rides, use Import files.</Hint>
       </Section>
       <TransferSection />
     </Screen>

@@ -37,7 +37,7 @@ export function HistoryImport({ history }: Pick<ImportStatus, 'history'>) {
           : `Importing history: ${formatNumber(processedCount)} of ${formatNumber(totalCount)}`}
       </Text>
       <ProgressBar label="History import" fraction={isListing ? 0 : processedCount / totalCount} />
-      <Text kind="detail">This carries on if you close the app.</Text>
+      <Text kind="detail">This continues if you close the app.</Text>
     </View>
   );
 }

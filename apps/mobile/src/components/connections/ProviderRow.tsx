@@ -11,9 +11,9 @@ import { useSignIn } from './useSignIn';
 import { useSyncRequest } from './useSyncRequest';
 
 const PROVIDER_DETAILS: Record<CloudProviderName, { icon: IconName; summary: string }> = {
-  garmin: { icon: 'watch', summary: 'Rides and snow days from Garmin Connect' },
+  garmin: { icon: 'watch', summary: 'Rides and snow days' },
   wahoo: { icon: 'speedometer', summary: 'Rides from your ELEMNT' },
-  karoo: { icon: 'cellphone-marker', summary: 'Rides from your Hammerhead Karoo' },
+  karoo: { icon: 'cellphone-marker', summary: 'Rides from Hammerhead' },
   rwgps: { icon: 'map-marker-path', summary: 'Rides from your library' },
   strava: { icon: 'chart-timeline-variant', summary: 'Rides and snow days' },
 };

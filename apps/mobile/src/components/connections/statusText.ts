@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import type { ImportStatus } from '@bikeskilog/core/api';
-import { countOf, deviceDay, formatDay } from '@bikeskilog/core/format';
+import { countOf, deviceDay, formatDay, formatNumber } from '@bikeskilog/core/format';
 
 export function describeLastSync(lastSyncAt: string | null, nowMs: number): string {
   if (!lastSyncAt) return 'Not synced yet';
@@ -10,11 +10,11 @@ export function describeLastSync(lastSyncAt: string | null, nowMs: number): stri
 }
 
 export function describeSyncInProgress({ rateLimitedUntil }: ImportStatus): string {
-  return rateLimitedUntil ? `Busy. Sync continues at ${format(rateLimitedUntil, 'HH:mm')}` : 'Syncing…';
+  return rateLimitedUntil ? `Sync resumes at ${format(rateLimitedUntil, 'HH:mm')}` : 'Syncing…';
 }
 
 export function describeSkipped(skippedCount: number): string {
-  return `Skipped ${countOf(skippedCount, 'activity of another sport', 'activities of other sports')}`;
+  return `Other sports skipped: ${formatNumber(skippedCount)}`;
 }
 
 export function describeFailed(failedCount: number): string {

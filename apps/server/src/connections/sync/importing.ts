@@ -6,6 +6,7 @@ import { storeActivity } from '../../activities/store';
 import { activityCopies, tracks } from '../../activities/tables';
 import { DecryptionError } from '../encryption';
 import { findDueImport, finishImport, queueImports, readReference, recordImportFailure } from '../importQueue';
+import { logProviderFailure } from '../logging';
 import { providerSyncs, type ProviderImport } from '../tables';
 import { createArrival } from './arrival';
 import type { SyncRun } from './run';
@@ -58,7 +59,7 @@ async function importActivity(run: SyncRun, queuedImport: ProviderImport): Promi
  * affects the whole connection is thrown.
  */
 export async function importDueActivities(run: SyncRun, deadlineMs: number): Promise<void> {
-  const { db, log } = run.context;
+  const { db } = run.context;
   let consecutiveFailureCount = 0;
   while (Date.now() < deadlineMs) {
     const queuedImport = await findDueImport(db, run.sync.id);
@@ -69,7 +70,7 @@ export async function importDueActivities(run: SyncRun, deadlineMs: number): Pro
     } catch (error) {
       if (hasErrorKind(error, 'revoked', 'rateLimited') || error instanceof DecryptionError) throw error;
       const errorKind = error instanceof ProviderError ? error.kind : 'unavailable';
-      log.warn({ err: error, provider: run.provider.name, errorKind }, 'activity import failed');
+      logProviderFailure(run.context, run.provider.name, 'activity import', error);
       await recordImportFailure(db, queuedImport, errorKind);
       const isTransient = errorKind === 'unavailable' || errorKind === 'forbidden';
       if (isTransient && ++consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURE_COUNT) throw error;

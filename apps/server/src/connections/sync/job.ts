@@ -9,6 +9,7 @@ import { findEarliestRetryAt } from '../importQueue';
 import { enqueueSync } from '../jobs';
 import { markRevoked } from '../lifecycle';
 import { findProvider, isAuthorized } from '../lookup';
+import { logProviderFailure } from '../logging';
 import { recordRateLimit } from '../providerRateLimits';
 import { publishStatus } from '../status';
 import { providerSyncs, type ProviderSync } from '../tables';
@@ -41,7 +42,7 @@ function finishRun({ context, sync }: SyncRun, outcome: Partial<FailureState>): 
 
 async function handleFailure(run: SyncRun, error: unknown): Promise<string | null> {
   const { context, sync } = run;
-  context.log.warn({ err: error, provider: sync.provider }, 'provider sync failed');
+  logProviderFailure(context, sync.provider, 'provider sync', error);
   if (hasErrorKind(error, 'revoked')) {
     await markRevoked(context.db, sync);
     return null;
