@@ -99,6 +99,12 @@ describe('buildTrack', () => {
     expect([track.points.map(({ t }) => t), track.pauses]).toEqual([points.map(({ t }) => t), [60]]);
   });
 
+  test('stores at most 10,000 pauses and loses no point', () => {
+    const groups = createTrack([{ sec: 10_500, speedMps: 5 }]).points.map((point) => [point]);
+    const track = buildTrack(groups, 'gps');
+    expect([track.points.length, track.pauses.length]).toEqual([10_501, 10_000]);
+  });
+
   test('returns null when no point is valid', () => {
     expect(buildTrack([[{ t: 1000, lat: 0, lon: 0, ele: null }]], 'gps')).toBeNull();
   });

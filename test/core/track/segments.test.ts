@@ -41,7 +41,7 @@ describe('a climb that is fast on average', () => {
   });
 
   test('is a lift at 2 m/s of ascent for 2 minutes', () => {
-    expect(listUplifts([STEEP_CLIMB])).toEqual(['lift 600-720']);
+    expect(listUplifts([createStop(60), STEEP_CLIMB, createStop(60)])).toEqual(['lift 660-780']);
   });
 
   test.each([
@@ -51,7 +51,7 @@ describe('a climb that is fast on average', () => {
     ['under 2 minutes', { ...STEEP_CLIMB, sec: 119 }],
     ['under 2 m/s of ascent', { ...STEEP_CLIMB, ascentMps: 1.95 }],
   ])('is pedaled %s', (_, climb) => {
-    expect(listUplifts([climb])).toEqual([]);
+    expect(listUplifts([createStop(60), climb, createStop(60)])).toEqual([]);
   });
 });
 

@@ -1,9 +1,10 @@
-import { MAX_TRACK_POINTS, type RawPoint } from '../track';
+import type { RawPoint } from '../track';
 import { isBarometricDevice } from './devices';
-import { createPointLimitError } from './errors';
 import { parseSport } from './sports';
 import type { ParsedFile, ParsedSession } from './types';
 import { parseNumber, parseTime, type XmlReader } from './xml';
+
+const MAX_LABEL_LENGTH = 200;
 
 /** Older Strava exports give the sport as a number. */
 const STRAVA_SPORT_LABELS = new Map([
@@ -20,7 +21,6 @@ export function createGpxReader(): XmlReader {
   const namesByParent = new Map<string | undefined, string>();
   let creator = '';
   let point: RawPoint | null = null;
-  let pointCount = 0;
 
   function addTrackPoint(trackPoint: RawPoint): void {
     const pointGroups = tracks.at(-1)?.pointGroups;
@@ -30,18 +30,18 @@ export function createGpxReader(): XmlReader {
   function setSportLabel(text: string): void {
     const track = tracks.at(-1);
     const stravaLabel = /strava/i.test(creator) ? STRAVA_SPORT_LABELS.get(text.trim()) : undefined;
-    if (track && parseSport(track.sportLabel) === null) track.sportLabel = stravaLabel ?? text;
+    if (track && parseSport(track.sportLabel) === null)
+      track.sportLabel = stravaLabel ?? text.trim().slice(0, MAX_LABEL_LENGTH);
   }
 
   const openElement: XmlReader['openElement'] = (name, attributes) => {
     if (name === 'trkpt' || name === 'rtept') {
-      if (++pointCount > MAX_TRACK_POINTS) throw createPointLimitError();
       point = { t: NaN, lat: parseNumber(attributes.lat), lon: parseNumber(attributes.lon), ele: null };
       if (name === 'trkpt') addTrackPoint(point);
       else routePoints.push(point);
     } else if (name === 'trkseg') tracks.at(-1)?.pointGroups.push([]);
     else if (name === 'trk') tracks.push({ sportLabel: '', pointGroups: [[]] });
-    else if (name === 'gpx') creator = attributes.creator ?? '';
+    else if (name === 'gpx') creator = (attributes.creator ?? '').slice(0, MAX_LABEL_LENGTH);
   };
 
   const closeElement: XmlReader['closeElement'] = (name, text, parentName) => {
@@ -69,5 +69,5 @@ export function createGpxReader(): XmlReader {
     };
   }
 
-  return { openElement, closeElement, getResult };
+  return { limitedElements: ['trkpt', 'rtept', 'trkseg', 'trk'], openElement, closeElement, getResult };
 }

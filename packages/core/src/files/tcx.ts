@@ -1,6 +1,5 @@
-import { MAX_TRACK_POINTS, type RawPoint } from '../track';
+import type { RawPoint } from '../track';
 import { isBarometricDevice } from './devices';
-import { createPointLimitError } from './errors';
 import type { ParsedFile, ParsedSession } from './types';
 import { parseNumber, parseTime, type XmlReader } from './xml';
 
@@ -25,13 +24,11 @@ export function createTcxReader(): XmlReader {
   let session = createSession('');
   let lapTrackCount = 0;
   let point: RawPoint | null = null;
-  let pointCount = 0;
   let courseName: string | null = null;
   let deviceName: string | null = null;
 
   const openElement: XmlReader['openElement'] = (name, attributes) => {
     if (name === 'trackpoint') {
-      if (++pointCount > MAX_TRACK_POINTS) throw createPointLimitError();
       point = { t: NaN, lat: NaN, lon: NaN, ele: null };
       session.pointGroups.at(-1)?.push(point);
     } else if (name === 'track') {
@@ -66,5 +63,5 @@ export function createTcxReader(): XmlReader {
     };
   }
 
-  return { openElement, closeElement, getResult };
+  return { limitedElements: ['trackpoint', 'track', 'activity', 'course'], openElement, closeElement, getResult };
 }

@@ -1,9 +1,12 @@
 import { SaxesParser } from 'saxes';
-import { FileError } from './errors';
+import { MAX_TRACK_POINTS } from '../track';
+import { createPointLimitError, FileError } from './errors';
 import type { ParsedFile } from './types';
 
 /** Receives the elements of one format. Names are in lower case, without a namespace prefix. */
 export interface XmlReader {
+  /** The elements for which the reader allocates memory. A file may have `MAX_TRACK_POINTS` of each. */
+  limitedElements: string[];
   openElement(name: string, attributes: Record<string, string | undefined>): void;
   closeElement(name: string, text: string, parentName: string | undefined): void;
   getResult(): ParsedFile;
@@ -43,6 +46,7 @@ export function parseXml(xml: string, createReader: (rootName: string) => XmlRea
   const parser = new SaxesParser();
   const openNames: string[] = [];
   let reader: XmlReader | undefined;
+  const elementCounts = new Map<string, number>();
   let text = '';
   const createDamageError = () =>
     new FileError('unreadable', `The file is damaged or cut short at line ${parser.line}`);
@@ -52,6 +56,11 @@ export function parseXml(xml: string, createReader: (rootName: string) => XmlRea
     if (openNames.push(name) > MAX_ELEMENT_DEPTH) throw createDamageError();
     text = '';
     reader ??= createReader(name);
+    if (reader.limitedElements.includes(name)) {
+      const count = (elementCounts.get(name) ?? 0) + 1;
+      if (count > MAX_TRACK_POINTS) throw createPointLimitError();
+      elementCounts.set(name, count);
+    }
     reader.openElement(name, tag.attributes);
   });
   parser.on('text', (chunk) => (text += chunk));

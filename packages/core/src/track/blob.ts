@@ -1,6 +1,6 @@
 import { deflateSync, Inflate } from 'fflate';
 import { inflateWithLimit } from '../bytes';
-import { FIELD_FORMATS, MAX_TRACK_POINTS } from './point';
+import { FIELD_FORMATS, MAX_TRACK_PAUSES, MAX_TRACK_POINTS } from './point';
 import type { Track, TrackPoint } from './types';
 
 /**
@@ -151,7 +151,7 @@ export function decodeTrack(blob: Uint8Array): Track {
   const altitudeSource = readBounded(1) ? 'barometer' : 'gps';
   const distanceCode = readBounded(MAX_DEVICE_TOTAL_M + 1);
   const climbCode = readBounded(MAX_DEVICE_TOTAL_M + 1);
-  const pauses = Array.from({ length: readBounded(pointCount - 1) }, () => readBounded(pointCount - 1));
+  const pauses = Array.from({ length: readBounded(MAX_TRACK_PAUSES) }, () => readBounded(pointCount - 1));
   assertIntact(pauses.every((pointIdx, i) => pointIdx > (i > 0 ? pauses[i - 1] : 0)));
 
   const points = Array.from({ length: pointCount }, (): TrackPoint => ({ t: 0, lat: 0, lon: 0, ele: null }));

@@ -1,5 +1,5 @@
 import { distanceM } from '../geo';
-import { MAX_TRACK_POINTS, quantizePoint } from './point';
+import { MAX_TRACK_PAUSES, MAX_TRACK_POINTS, quantizePoint } from './point';
 import { MAX_SPEED_MPS } from './steps';
 import type { AltitudeSource, Track, TrackPoint } from './types';
 
@@ -22,14 +22,14 @@ export interface TrackBuilder {
   addPause(): void;
 }
 
-const getSpeedMps = (from: TrackPoint, to: TrackPoint) => distanceM(from, to) / (to.t - from.t);
-const isReachable = (from: TrackPoint, to: TrackPoint) => getSpeedMps(from, to) <= MAX_SPEED_MPS;
+const getStepSpeedMps = (from: TrackPoint, to: TrackPoint) => distanceM(from, to) / (to.t - from.t);
+const isReachable = (from: TrackPoint, to: TrackPoint) => getStepSpeedMps(from, to) <= MAX_SPEED_MPS;
 
 /** Whether `point` lies far to one side of both neighbors, at speeds at which no rider can reverse. */
 function isSpike(before: TrackPoint, point: TrackPoint, after: TrackPoint): boolean {
   return (
-    getSpeedMps(point, after) > MIN_SPIKE_SPEED_MPS &&
-    getSpeedMps(before, point) > MIN_SPIKE_SPEED_MPS &&
+    getStepSpeedMps(point, after) > MIN_SPIKE_SPEED_MPS &&
+    getStepSpeedMps(before, point) > MIN_SPIKE_SPEED_MPS &&
     2 * distanceM(before, after) < Math.min(distanceM(before, point), distanceM(point, after))
   );
 }
@@ -46,7 +46,9 @@ export function createTrackBuilder(altitudeSource: AltitudeSource): TrackBuilder
   function appendPoint(point: TrackPoint): void {
     const count = points.length;
     if (count - sectionStartIdx >= 2 && isSpike(points[count - 2], points[count - 1], point)) points.pop();
-    if (count === sectionStartIdx && count > (pauses.at(-1) ?? 0)) pauses.push(count);
+    const followsPause = count === sectionStartIdx && count > (pauses.at(-1) ?? 0);
+    // Past the limit a pause is stored as a gap, which the analysis judges by its displacement.
+    if (followsPause && pauses.length < MAX_TRACK_PAUSES) pauses.push(count);
     points.push(point);
   }
 

@@ -2,6 +2,7 @@ import type { LatLon } from '../geo';
 import type { TrackPoint } from './types';
 
 export const MAX_TRACK_POINTS = 500_000;
+export const MAX_TRACK_PAUSES = 10_000;
 
 export interface FieldFormat {
   /** Stored values are whole multiples of 1 / `scale`. */
