@@ -9,8 +9,8 @@ import { buildChartLayout, type ChartLayout } from '../../../lib/replay/chartLay
 const PLOT_HEIGHT = 88;
 const X_AXIS_HEIGHT = 18;
 const Y_AXIS_WIDTH = 48;
-/** A distance label closer than this to the right edge is right-aligned, so that it is not clipped. */
-const LABEL_HALF_WIDTH = 20;
+/** The center of a distance label stays this far from the right edge, so that the label is not clipped. */
+const LABEL_HALF_WIDTH = 18;
 const LABEL_STYLE = { fill: colors.secondary, fontFamily: fonts.medium, fontSize: 11 };
 
 const Plot = memo(function Plot({ layout }: { layout: ChartLayout }) {
@@ -31,9 +31,9 @@ const Plot = memo(function Plot({ layout }: { layout: ChartLayout }) {
             <Line x1={position} x2={position} y1={height} y2={height + 3} stroke={colors.hairline} />
             <SvgText
               {...LABEL_STYLE}
-              x={position}
+              x={Math.min(position, width - LABEL_HALF_WIDTH)}
               y={height + 15}
-              textAnchor={position > width - LABEL_HALF_WIDTH ? 'end' : 'middle'}
+              textAnchor="middle"
             >
               {label}
             </SvgText>

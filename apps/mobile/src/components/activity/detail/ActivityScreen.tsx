@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -15,6 +14,7 @@ import { hasMovement } from '../../../lib/replay/timeline';
 import { Notice, Screen, Section } from '../../common';
 import { TrailTimes } from '../../trails/TrailTimes';
 import { ActivityMap } from '../ActivityMap';
+import { EdgeSwipeOnly } from '../EdgeSwipeOnly';
 import { FigureGrid, FigureRow } from '../Figures';
 import { ReplayCard } from '../replay/ReplayCard';
 import { useReplay } from '../replay/useReplay';
@@ -79,8 +79,7 @@ export function ActivityScreen({ activity }: { activity: Activity }) {
       header={isFullScreen ? null : undefined}
       action={<ActivityMenu activity={activity} canTrim={canReplay} />}
     >
-      {/* On iOS, a swipe to the right anywhere would otherwise go back instead of scrubbing or panning. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <EdgeSwipeOnly />
       {isMapped && (
         <View style={[styles.map, isFullScreen ? styles.fill : { height: mapHeight }]}>
           {track && analysis && (

@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Activity } from '@bikeskilog/core/api';
@@ -17,6 +16,7 @@ import { editActivity } from '../../../store/writes/activities';
 import { Button, ButtonRow, Card, Screen, Text, useToast } from '../../common';
 import { ActivityMap } from '../ActivityMap';
 import { ProfileChart } from '../chart/ProfileChart';
+import { EdgeSwipeOnly } from '../EdgeSwipeOnly';
 import { FigureRow } from '../Figures';
 import { TrimHandles } from './TrimHandles';
 import { TrimStepper } from './TrimStepper';
@@ -68,7 +68,7 @@ export function TrimEditor({ activity, track, untrimmed }: TrimEditorProps) {
 
   return (
     <Screen bare title={`Trim ${SPORT_LABELS[activity.sport].toLowerCase()}`} footer={footer}>
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <EdgeSwipeOnly />
       {activity.setting === 'outdoor' && (
         <ActivityMap
           label="Map of the part to keep"
