@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { gearInput, type Gear, type GearInput, type GearType, type Suspension } from '@bikeskilog/core/api';
 import { GEAR_TYPE_LABELS } from '@bikeskilog/core/format';
 import { useAccount } from '../../hooks/useAccount';
@@ -9,6 +9,7 @@ import { goBack } from '../../lib/navigation';
 import { changedFields } from '../../store/queue/write';
 import { addGear, editGear } from '../../store/writes/gear';
 import { Button, ButtonRow, Field, MissingScreen, NumberField, Screen, Segmented, TextField } from '../common';
+import { SegmentedField, StartingHoursField } from './FormFields';
 import { GearRemoval } from './GearRemoval';
 import { useGearWear } from './useWear';
 
@@ -65,32 +66,17 @@ function GearForm({ defaultValues, gear, isTypeLocked }: GearFormProps) {
         <NumberField control={control} name="year" label="Year" placeholder="Optional" inputMode="numeric" />
       </ButtonRow>
       {type === 'bike' && (
-        <Controller
+        <SegmentedField
           control={control}
           name="suspension"
-          render={({ field, fieldState }) => (
-            <Field
-              label="Suspension"
-              hint="Decides whether a fork and a shock are tracked."
-              error={fieldState.error?.message}
-            >
-              <Segmented
-                label="Suspension"
-                options={SUSPENSION_OPTIONS}
-                value={field.value ?? null}
-                onChange={field.onChange}
-              />
-            </Field>
-          )}
+          label="Suspension"
+          options={SUSPENSION_OPTIONS}
+          hint="Decides whether a fork and a shock are tracked."
         />
       )}
-      <NumberField
+      <StartingHoursField
         control={control}
         name="startingHours"
-        label="Starting hours"
-        unit="h"
-        blank={0}
-        placeholder="0"
         hint="For used gear. Every part starts here, and you can adjust each one later."
       />
       {gear && <GearRemoval gear={gear} onDeleting={releaseGuard} />}

@@ -11,7 +11,8 @@ import { goBack } from '../../lib/navigation';
 import { changedFields } from '../../store/queue/write';
 import type { GearWearWithRecords } from '../../store/wearSelectors';
 import { addCustomPart, editPart } from '../../store/writes/parts';
-import { Button, DateField, Field, MissingScreen, NumberField, Screen, Segmented, TextField } from '../common';
+import { Button, DateField, MissingScreen, NumberField, Screen, TextField } from '../common';
+import { SegmentedField, StartingHoursField } from '../gear/FormFields';
 import { useGearWear, usePartWear } from '../gear/useWear';
 
 const NEW_PART = { kind: 'custom', intervalHours: 50, wearsOn: 'riding', startingHours: 0 } as const;
@@ -89,29 +90,18 @@ function PartForm({ gearWear: { gear, records }, part }: { gearWear: GearWearWit
         />
       )}
       {kind === 'custom' && gear.type === 'bike' && (
-        <Controller
+        <SegmentedField
           control={control}
           name="wearsOn"
-          render={({ field }) => (
-            <Field label="Wears on" hint="Pedaling only leaves out time on lifts and shuttles.">
-              <Segmented
-                label="Wears on"
-                options={WEARS_ON_OPTIONS}
-                value={field.value ?? null}
-                onChange={field.onChange}
-              />
-            </Field>
-          )}
+          label="Wears on"
+          options={WEARS_ON_OPTIONS}
+          hint="Pedaling only leaves out time on lifts and shuttles."
         />
       )}
       {!hasBeenServiced && (
-        <NumberField
+        <StartingHoursField
           control={control}
           name="startingHours"
-          label="Starting hours"
-          unit="h"
-          blank={0}
-          placeholder="0"
           hint="Wear that the part already had. It counts until the first service."
         />
       )}

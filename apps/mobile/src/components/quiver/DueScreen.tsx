@@ -3,13 +3,12 @@ import { STATUS_LABELS } from '@bikeskilog/core/format';
 import type { GearPartWear } from '@bikeskilog/core/wear';
 import { space } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAccount';
-import { goBack } from '../../lib/navigation';
 import { selectPartsNeedingService } from '../../store/wearSelectors';
-import { Button, EmptyState, Group, Screen, Section } from '../common';
+import { Group, Screen, Section } from '../common';
 import { PartRow } from '../gear/PartRow';
 import { formatPartOnGear } from '../gear/wearText';
 import { LogServiceButton } from '../service/LogServiceButton';
-import { WhenLoaded } from '../sync/WhenLoaded';
+import { NothingPending } from './NothingPending';
 
 function DueRow({ wear }: { wear: GearPartWear }) {
   return (
@@ -45,11 +44,7 @@ export function DueScreen() {
         </Section>
       ))}
       {parts.length === 0 && (
-        <WhenLoaded>
-          <EmptyState icon="check" title="Nothing is due" message="A part is listed here from 80% of its interval.">
-            <Button label="Done" kind="secondary" onPress={goBack} />
-          </EmptyState>
-        </WhenLoaded>
+        <NothingPending icon="check" title="Nothing is due" message="A part is listed here from 80% of its interval." />
       )}
     </Screen>
   );

@@ -4,9 +4,9 @@ import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { goBack } from '../../lib/navigation';
 import { completeReview } from '../../store/writes/review';
-import { Button, EmptyState, Screen, Section, Text, useToast } from '../common';
+import { Button, Screen, Section, Text, useToast } from '../common';
 import { formatActivityCount } from '../gear/wearText';
-import { WhenLoaded } from '../sync/WhenLoaded';
+import { NothingPending } from '../quiver/NothingPending';
 import { hasDateError, LastServiceFields } from './LastServiceFields';
 import { ReviewGearStep } from './ReviewGearStep';
 import { useReview } from './useReview';
@@ -31,15 +31,11 @@ export function ReviewScreen() {
   if (review.activities.length === 0) {
     return (
       <Screen title={TITLE}>
-        <WhenLoaded>
-          <EmptyState
-            icon="history"
-            title="Nothing to review"
-            message="Imported history waits here until you give it gear."
-          >
-            <Button label="Done" kind="secondary" onPress={goBack} />
-          </EmptyState>
-        </WhenLoaded>
+        <NothingPending
+          icon="history"
+          title="Nothing to review"
+          message="Imported history waits here until you give it gear."
+        />
       </Screen>
     );
   }

@@ -7,11 +7,11 @@ import { useAction } from '../../hooks/useAction';
 import { goBack } from '../../lib/navigation';
 import { selectUnresolvedActivities } from '../../store/wearSelectors';
 import { editActivities } from '../../store/writes/activities';
-import { Button, EmptyState, Field, Screen, Section, useToast } from '../common';
+import { Button, Field, Screen, Section, useToast } from '../common';
 import { AddedWear } from '../gear/WearPreview';
 import { ConditionsPicker } from '../pickers/ConditionsPicker';
 import { GearPicker } from '../pickers/GearPicker';
-import { WhenLoaded } from '../sync/WhenLoaded';
+import { NothingPending } from '../quiver/NothingPending';
 import { ActivityChecklist, useActivitySelection } from './ActivityChecklist';
 
 type SnowDayChoices = Pick<Activity, 'gearId' | 'notMyGear' | 'conditions'>;
@@ -51,16 +51,12 @@ export function SnowDaysScreen() {
   if (unconfirmed.length === 0) {
     return (
       <Screen title={TITLE}>
-        <WhenLoaded>
-          <EmptyState
-            icon="snowflake"
-            tone="snow"
-            title="No snow days to confirm"
-            message="Imported snow days wait here until you pick their gear and snow."
-          >
-            <Button label="Done" kind="secondary" onPress={goBack} />
-          </EmptyState>
-        </WhenLoaded>
+        <NothingPending
+          icon="snowflake"
+          tone="snow"
+          title="No snow days to confirm"
+          message="Imported snow days wait here until you pick their gear and snow."
+        />
       </Screen>
     );
   }
