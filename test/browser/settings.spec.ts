@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
+import { trackOfLegs } from '../support/tracks';
 import { getFigure } from './support/activity';
 import { answer, devControl, dialog, expect, inspectScreen, openTab, press, screen, test } from './support/fixtures';
-import { playTrack, startRecording, TEN_MINUTE_RIDE } from './support/recording';
+import { playTrack, startRecording } from './support/recording';
 import type { Site } from './support/site';
+
+const SHORT_TRACK = trackOfLegs('2025-06-02T09:00:00Z', [{ sec: 300, speedMps: 4 }]);
 
 const getUnitsOption = (page: Page, name: string) => screen(page).getByRole('radio', { name });
 const getSignInButton = (page: Page) => screen(page).getByRole('button', { name: 'Sign in' });
@@ -82,7 +85,7 @@ test('sign-out warns of an unsaved recording', async ({ page, rider }) => {
 test.describe('delete account', () => {
   test.beforeEach(async ({ page, rider }) => {
     await rider.addGear();
-    await rider.addActivity({}, TEN_MINUTE_RIDE);
+    await rider.addActivity({}, SHORT_TRACK);
     await page.goto('/');
   });
 
@@ -111,7 +114,7 @@ test.describe('delete account', () => {
     // A sync request can be in flight when the session is deleted.
     expectErrors(/40[14].*\/changes/);
     await startRecording(page);
-    await playTrack(page, TEN_MINUTE_RIDE);
+    await playTrack(page, SHORT_TRACK);
     await openSettings(page);
     await press(page, 'Delete account');
     await expect(screen(page).getByText('This cannot be undone')).toBeVisible();

@@ -1,7 +1,7 @@
 import { useAccount, useProfile } from '../../hooks/useAccount';
 import { goBack } from '../../lib/navigation';
 import { editProfile } from '../../store/writes/profile';
-import { NameForm } from './NameForm';
+import { NameForm } from '../common/NameForm';
 
 export function DisplayNameScreen() {
   const account = useAccount();

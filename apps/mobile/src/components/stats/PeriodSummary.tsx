@@ -3,7 +3,7 @@ import type { PeriodStats, TotalsBySport } from '@bikeskilog/core/stats';
 import { useFormat } from '../../hooks/useAccount';
 import { Group } from '../common';
 import { BarChart, type Series } from './BarChart';
-import { StatGrid } from './StatGrid';
+import { StatGrid } from '../common/StatGrid';
 
 const SEC_PER_HOUR = 3600;
 

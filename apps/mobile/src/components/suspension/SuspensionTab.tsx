@@ -4,7 +4,7 @@ import type { Gear, SuspensionSetup } from '@bikeskilog/core/api';
 import { deviceDay } from '@bikeskilog/core/format';
 import { useFormat } from '../../hooks/useAccount';
 import { Button, Chip, EmptyState, Group, Icon, Row, Section, Text } from '../common';
-import { StatGrid } from '../stats/StatGrid';
+import { StatGrid } from '../common/StatGrid';
 import { SyncChip } from '../sync/SyncChip';
 import { formatSetting, formatSetupSummary, listSettings, SETTINGS } from './settings';
 import { useSetups } from './useSetups';

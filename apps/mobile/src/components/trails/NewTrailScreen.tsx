@@ -12,7 +12,7 @@ import { addTrail } from '../../store/writes/trails';
 import { TrackLoadState } from '../activity/TrackLoadState';
 import { useTrack } from '../activity/useTrack';
 import { Button, EmptyState, Hint, MissingScreen, Screen } from '../common';
-import { NameForm } from '../settings/NameForm';
+import { NameForm } from '../common/NameForm';
 import { TrailMap } from './TrailMap';
 
 const TITLE = 'New Trail';

@@ -2,7 +2,7 @@ import { useAccount, useRecord } from '../../hooks/useAccount';
 import { goBack } from '../../lib/navigation';
 import { renameTrail } from '../../store/writes/trails';
 import { MissingScreen } from '../common';
-import { NameForm } from '../settings/NameForm';
+import { NameForm } from '../common/NameForm';
 import { TrailMap } from './TrailMap';
 
 export function RenameTrailScreen({ trailId }: { trailId: string }) {

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { Stat } from '../common';
+import { Stat } from './Stat';
 
 /** Figures in three aligned columns. A figure that needs more width takes it, and the row wraps. */
 export function StatGrid({ stats }: { stats: ComponentProps<typeof Stat>[] }) {

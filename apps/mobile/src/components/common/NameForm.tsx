@@ -5,7 +5,9 @@ import { z } from 'zod';
 import { nameField } from '@bikeskilog/core/api';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { Button, Screen, TextField } from '../common';
+import { Button } from './Button';
+import { TextField } from './Fields';
+import { Screen } from './Screen';
 
 const resolver = zodResolver(z.object({ name: nameField }));
 
