@@ -57,7 +57,7 @@ function createCountryLabel(country: Areas['features'][number]): Feature[] {
     .map(([exterior]) => measureRing(exterior))
     .sort((a, b) => b.area - a.area);
   if (!largest?.area) return [];
-  const minZoom = Math.min(8, Math.max(1, Math.round(6 - Math.log2(largest.area) / 2)));
+  const minZoom = Math.min(8, Math.max(1, Math.round(4 - Math.log2(largest.area) / 2)));
   const properties = { kind: 'country', name: country.properties.name, min_zoom: minZoom };
   return [createFeature({ type: 'Point', coordinates: largest.centroid }, properties)];
 }

@@ -1,7 +1,8 @@
 import { gzipSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
 import { Compression, TileType, zxyToTileId } from 'pmtiles';
-import type { TileAddress } from '@bikeskilog/core/tiles';
+import type { TileAddress, TileSource } from '@bikeskilog/core/tiles';
+import { openTileArchive } from '@bikeskilog/tiles';
 
 const HEADER_BYTES = 127;
 const MAX_ROOT_END = 16_384;
@@ -55,3 +56,6 @@ export function writeTileArchive(tiles: { address: TileAddress; data: Uint8Array
   WORLD_BOUNDS.forEach((degrees, index) => header.writeInt32LE(degrees * 1e7, 102 + 4 * index));
   return Buffer.concat([header, ...sections]);
 }
+
+export const openArchiveBytes = (bytes: Uint8Array): Promise<TileSource> =>
+  openTileArchive(async (offset, length) => bytes.subarray(offset, offset + length));

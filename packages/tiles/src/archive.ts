@@ -7,13 +7,14 @@ export type ReadRange = (offset: number, length: number) => Promise<Uint8Array>;
 
 const toArrayBuffer = (bytes: Uint8Array): ArrayBuffer => new Uint8Array(bytes).buffer;
 
-async function decompress(data: ArrayBuffer, compression: Compression): Promise<ArrayBuffer> {
-  return isGzipped(compression) ? toArrayBuffer(gunzipSync(new Uint8Array(data))) : data;
+function assertSupportedCompression(compression: Compression): void {
+  if (compression > Compression.Gzip) throw new Error('Unsupported compression: expected gzip or none');
 }
 
-function isGzipped(compression: Compression): boolean {
-  if (compression > Compression.Gzip) throw new Error('Unsupported archive compression: expected gzip or none');
-  return compression === Compression.Gzip;
+/** Replaces the library's default, which needs `DecompressionStream` to return an `ArrayBuffer`. Hermes lacks it. */
+async function decompress(data: ArrayBuffer, compression: Compression): Promise<ArrayBuffer> {
+  assertSupportedCompression(compression);
+  return compression === Compression.Gzip ? toArrayBuffer(gunzipSync(new Uint8Array(data))) : data;
 }
 
 /** Opens a PMTiles v3 archive of vector tiles. Rejects if the header is not that of such an archive. */
@@ -25,7 +26,7 @@ export async function openTileArchive(readRange: ReadRange): Promise<TileSource>
   const archive = new PMTiles(source, new ResolvedValueCache(undefined, undefined, decompress), decompress);
   const { tileType, tileCompression, tileDataOffset, tileDataLength = 0 } = await archive.getHeader();
   if (tileType !== TileType.Mvt) throw new Error('Unsupported tile type: expected Mapbox Vector Tiles');
-  if (tileCompression > Compression.Gzip) throw new Error('Unsupported tile compression: expected gzip or none');
+  assertSupportedCompression(tileCompression);
   const lastByte = await readRange(tileDataOffset + tileDataLength - 1, 1);
   if (lastByte.length === 0) throw new Error('The archive is truncated');
 

@@ -1,13 +1,28 @@
-import type { Asset } from 'expo-asset';
-import type * as ExpoFileSystem from 'expo-file-system';
 import type { TileSource } from '@bikeskilog/core/tiles';
 import { combineTileSources, openLazily, openTileArchive } from '@bikeskilog/tiles';
 import type { CrashReporter } from '../lib/services/base';
 
+/** The part of expo-asset's `Asset` that is used here. */
+interface AssetModule {
+  fromModule(assetId: number): { downloadAsync(): Promise<{ localUri: string | null }> };
+}
+
+interface FileHandle {
+  offset: number | null;
+  readBytes(length: number): Uint8Array;
+  close(): void;
+}
+
+/** The part of expo-file-system that is used here. */
+interface FileSystemModule<Mode> {
+  File: new (uri: string) => { open(mode: NoInfer<Mode>): FileHandle };
+  FileMode: { ReadOnly: Mode };
+}
+
 /** Reads the packs with these `assetIds` by byte range, so that no pack is held in memory. */
-export function createBundledTiles(
-  assets: Pick<typeof Asset, 'fromModule'>,
-  { File, FileMode }: Pick<typeof ExpoFileSystem, 'File' | 'FileMode'>,
+export function createBundledTiles<Mode>(
+  assets: AssetModule,
+  { File, FileMode }: FileSystemModule<Mode>,
   assetIds: number[],
   crashes: CrashReporter,
 ): TileSource {

@@ -23,7 +23,7 @@ export const mapColors = {
   rock: '#232624',
   glacier: '#263033',
   urban: '#212423',
-  building: '#323735',
+  building: '#2C302E',
   contour: '#2B382F',
   indexContour: '#3A493D',
   water: '#2F5162',

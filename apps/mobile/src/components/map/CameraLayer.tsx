@@ -50,6 +50,15 @@ export function CellSvg({ cell, grid, children }: PropsWithChildren<{ cell: Cell
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: '50%', top: '50%', width: 0, height: 0, pointerEvents: 'none' },
+  // A hidden backface marks the layer for compositing, so that moving it repaints nothing.
+  layer: {
+    position: 'absolute',
+    left: '50%',
+    top: '50%',
+    width: 0,
+    height: 0,
+    pointerEvents: 'none',
+    backfaceVisibility: 'hidden',
+  },
   cell: { position: 'absolute', overflow: 'hidden' },
 });

@@ -3,8 +3,9 @@ import { StyleSheet, Text, View } from 'react-native';
 import { fonts, mapColors } from '../../constants/theme';
 import { useFormat } from '../../hooks/useAccount';
 import type { BasemapLayer } from '../../lib/map/basemap';
+import { isOverlapping, type Bounds } from '../../lib/map/geometry';
 import { placeLabels, type Label } from '../../lib/map/labels';
-import { LABEL_STYLES } from '../../lib/map/style';
+import { LABEL_STYLES } from '../../lib/map/labelStyle';
 import type { Chunk } from '../../lib/map/trackLine';
 import { isCrossingBounds } from '../../lib/map/trackPaths';
 import { toLayoutPoint, type CellGrid } from '../../lib/map/viewport';
@@ -20,16 +21,19 @@ interface LabelLayerProps {
   cells: BasemapLayer['cells'];
   /** Labels keep clear of this line. */
   chunks: Chunk[];
+  /** World areas that labels also keep clear of. */
+  reservedAreas: Bounds[];
 }
 
-export const LabelLayer = memo(function LabelLayer({ grid, cells, chunks }: LabelLayerProps) {
+export const LabelLayer = memo(function LabelLayer({ grid, cells, chunks, reservedAreas }: LabelLayerProps) {
   const format = useFormat();
   const placedLabels = placeLabels(
     cells.flatMap(({ content }) => content.labels),
     {
       zoom: grid.zoom,
       formatElevation: (elevationM) => format.height(elevationM).text,
-      isObstructed: (bounds) => isCrossingBounds(chunks, grid.level, bounds),
+      isObstructed: (bounds) =>
+        reservedAreas.some((area) => isOverlapping(area, bounds)) || isCrossingBounds(chunks, grid.level, bounds),
     },
   );
   return placedLabels.map(({ label, text, center, width }) => {

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, tint, touch } from '../../constants/theme';
+import type { Bounds } from '../../lib/map/geometry';
 import { MAX_ZOOM, MIN_ZOOM, type Insets, type Size } from '../../lib/map/viewport';
 import { Icon, Tap, type IconName } from '../common';
 import type { TrackMapProps } from './types';
 
 const BUTTON_SIZE = 36;
+const RESTING_BUTTON_COUNT = 3;
+const LEGEND_HEIGHT = 30;
 /** Below this height, four buttons in a column would reach the attribution, so they form a row. */
 const MIN_COLUMN_HEIGHT = 5 * touch.thumb;
 
@@ -13,6 +16,19 @@ const isColumnLayout = ({ height }: Size): boolean => height >= MIN_COLUMN_HEIGH
 /** The margins that keep a fitted track clear of the buttons, the scale bar and the attribution. */
 export const getControlInsets = (size: Size): Insets =>
   isColumnLayout(size) ? { top: 38, right: 54, bottom: 42, left: 24 } : { top: 52, right: 24, bottom: 32, left: 24 };
+
+/** In points from the view's top left corner: everything outside the view, under the legend or under the buttons. */
+export function listHiddenAreas(size: Size): Bounds[] {
+  const plane = { minX: -Infinity, minY: -Infinity, maxX: Infinity, maxY: Infinity };
+  const [columnCount, rowCount] = isColumnLayout(size) ? [1, RESTING_BUTTON_COUNT] : [RESTING_BUTTON_COUNT, 1];
+  return [
+    { ...plane, maxX: 0 },
+    { ...plane, maxY: 0 },
+    { ...plane, minX: size.width },
+    { ...plane, minY: size.height - LEGEND_HEIGHT },
+    { ...plane, minX: size.width - columnCount * touch.thumb, maxY: rowCount * touch.thumb },
+  ];
+}
 
 interface MapControlsProps extends Pick<TrackMapProps, 'fullScreen'> {
   size: Size;

@@ -1,15 +1,14 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, fonts, mapColors, space, touch } from '../../constants/theme';
+import { OSM_COPYRIGHT_URL, OSM_CREDIT } from '@bikeskilog/core/tiles';
+import { colors, fonts, space, tint, touch } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import type { BasemapLayer } from '../../lib/map/basemap';
-import { OSM_CREDIT } from '../../lib/map/decodeTile';
 import { getMapScale } from '../../lib/map/scale';
 import type { CellGrid } from '../../lib/map/viewport';
 import { Tap } from '../common';
 
-const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 const MAX_FONT_SCALE = 1.3;
 
 /** The scale bar, and the credits of the tiles in view. */
@@ -17,17 +16,20 @@ export function MapLegend({ grid, layers }: { grid: CellGrid; layers: BasemapLay
   const { browser } = useServices();
   const openCopyright = useAction(() => browser.open(OSM_COPYRIGHT_URL));
   const scale = getMapScale(grid, useFormat().system);
-  const contents = layers.flatMap(({ cells }) => cells.map(({ content }) => content));
-  const credits = [...new Set(contents.flatMap((content) => content.credits))];
-  const gridNote = contents.some(({ isDetailed }) => !isDetailed) ? [`${scale.text} grid`] : [];
-  const note = (
-    <Text testID="map-attribution" maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.text, styles.note]}>
-      {[...gridNote, ...credits].join(' · ')}
+  const credits = [...new Set(layers.flatMap(({ cells }) => cells.flatMap(({ content }) => content.credits)))];
+  const notes = layers.at(0)?.hasDistanceGrid ? [`${scale.text} grid`, ...credits] : credits;
+  const note = notes.length > 0 && (
+    <Text
+      testID="map-attribution"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.plate, styles.text, styles.note]}
+    >
+      {notes.join(' · ')}
     </Text>
   );
   return (
     <View style={styles.legend}>
-      <View testID="map-scale" style={styles.passive}>
+      <View testID="map-scale" style={[styles.plate, styles.passive]}>
         <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.text, styles.distance]}>
           {scale.text}
         </Text>
@@ -47,24 +49,23 @@ export function MapLegend({ grid, layers }: { grid: CellGrid; layers: BasemapLay
 const styles = StyleSheet.create({
   legend: {
     position: 'absolute',
-    left: space.md,
-    right: space.md,
-    bottom: 0,
+    left: space.sm,
+    right: space.sm,
+    bottom: space.sm,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     gap: space.md,
     pointerEvents: 'box-none',
   },
-  passive: { paddingBottom: space.sm, pointerEvents: 'none' },
-  link: { flexShrink: 1, minHeight: touch.thumb, justifyContent: 'flex-end', paddingBottom: space.sm },
+  plate: { paddingHorizontal: 6, paddingVertical: space.xxs, borderRadius: 7, backgroundColor: tint('canvas', 0.72) },
+  passive: { pointerEvents: 'none' },
+  link: { flexShrink: 1, minHeight: touch.thumb, justifyContent: 'flex-end' },
   text: {
     fontFamily: fonts.medium,
     fontSize: 11,
     lineHeight: 14,
     color: colors.secondary,
-    textShadowColor: mapColors.ground,
-    textShadowRadius: 3,
   },
   note: { textAlign: 'right' },
   distance: { marginLeft: space.xs, marginBottom: -space.xxs },

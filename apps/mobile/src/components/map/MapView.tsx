@@ -6,23 +6,22 @@ import type { Point } from '@bikeskilog/core/tiles';
 import { touch } from '../../constants/theme';
 import { mergeBounds } from '../../lib/map/geometry';
 import { findNearestIndex, getPositionAt, sliceChunks, type Chunk } from '../../lib/map/trackLine';
-import { fitBounds, getLayoutKey, getWorldSize, type Size } from '../../lib/map/viewport';
+import { fitBounds, getLayoutKey, getWorldSize, unprojectViewBounds, type Size } from '../../lib/map/viewport';
 import { observable } from '../../lib/observable';
 import { moveMarker, stepZoom } from './camera';
 import { CameraLayer } from './CameraLayer';
 import { LabelLayer } from './LabelLayer';
-import { getControlInsets, MapControls } from './MapControls';
+import { getControlInsets, listHiddenAreas, MapControls } from './MapControls';
 import { MapLegend } from './MapLegend';
-import { FinishMark, Marker, StartMark } from './Marks';
+import { FinishMark, listMarkAreas, Marker, StartMark } from './Marks';
 import { TileLayer } from './TileLayer';
 import { TrackLayer } from './TrackLayer';
 import type { TrackMapProps } from './types';
 import { useBasemap } from './useBasemap';
 import { useCamera } from './useCamera';
-import { useFraming } from './useFraming';
+import { FOLLOW_ZOOM, useFraming } from './useFraming';
 import { useMapGesture } from './useMapGesture';
 
-const LIVE_ZOOM = 15;
 const NO_CURSOR = observable<number | null>(null);
 
 interface MapViewProps extends Pick<
@@ -55,8 +54,14 @@ export function MapView(props: MapViewProps) {
   );
 
   const isLive = livePosition !== null;
-  const subject = mergeBounds(highlightChunks.length > 0 ? highlightChunks : chunks);
-  const home = isLive ? { ...livePosition, zoom: LIVE_ZOOM } : fitBounds(subject, size, getControlInsets(size));
+  const subject = useMemo(
+    () => mergeBounds(highlightChunks.length > 0 ? highlightChunks : chunks),
+    [highlightChunks, chunks],
+  );
+  const home = useMemo(
+    () => (livePosition ? { ...livePosition, zoom: FOLLOW_ZOOM } : fitBounds(subject, size, getControlInsets(size))),
+    [livePosition, subject, size],
+  );
   const { camera, grid } = useCamera(home, size);
   const layers = useBasemap(grid);
 
@@ -91,8 +96,14 @@ export function MapView(props: MapViewProps) {
     scheduleOnUI(stepZoom, camera, levels);
   }
 
-  const start = getPositionAt(chunks, 0);
-  const finish = !isLive && chunks[chunks.length - 1].endIdx > 0 ? getPositionAt(chunks, Infinity) : null;
+  const start = useMemo(() => getPositionAt(chunks, 0), [chunks]);
+  const hasFinish = !isLive && chunks[chunks.length - 1].endIdx > 0;
+  const finish = useMemo(() => (hasFinish ? getPositionAt(chunks, Infinity) : null), [hasFinish, chunks]);
+  const isAtRest = !isLive && !follow && !isAdjusted && Math.abs(grid.zoom - home.zoom) < 0.01;
+  const reservedAreas = useMemo(() => {
+    const hiddenAreas = isAtRest ? listHiddenAreas(size).map((area) => unprojectViewBounds(home, size, area)) : [];
+    return [...listMarkAreas(start, finish, grid.zoom), ...hiddenAreas];
+  }, [isAtRest, home, size, start, finish, grid.zoom]);
   const [distanceGridOrigin] = useState<Point>(start ?? home);
 
   return (
@@ -115,7 +126,9 @@ export function MapView(props: MapViewProps) {
             />
           ))}
           <CameraLayer key={getLayoutKey(grid)} camera={camera} grid={grid}>
-            {layers.length > 0 && <LabelLayer grid={grid} cells={layers[0].cells} chunks={chunks} />}
+            {layers.length > 0 && (
+              <LabelLayer grid={grid} cells={layers[0].cells} chunks={chunks} reservedAreas={reservedAreas} />
+            )}
             {chunks.length > 0 && (
               <TrackLayer
                 grid={grid}

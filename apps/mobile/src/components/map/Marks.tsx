@@ -3,11 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Point } from '@bikeskilog/core/tiles';
 import { colors, radius, tint } from '../../constants/theme';
+import { createSquare, type Bounds } from '../../lib/map/geometry';
 import { getWorldSize } from '../../lib/map/viewport';
 import { Icon } from '../common';
 import type { SharedCamera } from './camera';
 
 const MARK_SIZE = 30;
+const FLAG_SIZE = 22;
+/** From the finish point up to the middle of its flag. */
+const FLAG_HEIGHT = 21;
+
+/** The world areas that the start and finish marks cover at `zoom`. */
+export function listMarkAreas(start: Point | null, finish: Point | null, zoom: number): Bounds[] {
+  const worldSize = getWorldSize(zoom);
+  const flag = finish && { x: finish.x, y: finish.y - FLAG_HEIGHT / worldSize };
+  return [start, flag].flatMap((center) => (center ? createSquare(center, (FLAG_SIZE / 2 - 2) / worldSize) : []));
+}
 
 interface MarkProps {
   camera: SharedCamera;
@@ -95,7 +106,13 @@ const styles = StyleSheet.create({
   start: { width: 17, height: 17, backgroundColor: colors.action },
   finishPoint: { width: 8, height: 8, borderWidth: 1.5 },
   finishStem: { position: 'absolute', top: 2, width: 2, height: 12, backgroundColor: colors.text },
-  finishBadge: { position: 'absolute', top: -17, width: 22, height: 22, borderWidth: 1.5 },
+  finishBadge: {
+    position: 'absolute',
+    top: (MARK_SIZE - FLAG_SIZE) / 2 - FLAG_HEIGHT,
+    width: FLAG_SIZE,
+    height: FLAG_SIZE,
+    borderWidth: 1.5,
+  },
   halo: { position: 'absolute', inset: 0, borderRadius: radius.pill, backgroundColor: tint('text', 0.25) },
   marker: { width: 17, height: 17 },
 });

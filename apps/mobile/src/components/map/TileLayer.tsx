@@ -1,13 +1,12 @@
 import { Fragment, memo } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
-import type { Point } from '@bikeskilog/core/tiles';
-import { mapColors } from '../../constants/theme';
+import { getStrokeScale, PAINTS, type Paint, type Point } from '@bikeskilog/core/tiles';
+import { colors, mapColors } from '../../constants/theme';
 import { useFormat } from '../../hooks/useAccount';
 import type { BasemapLayer } from '../../lib/map/basemap';
 import type { CellContent } from '../../lib/map/cellContent';
 import { CELL_UNITS } from '../../lib/map/cellPath';
 import { buildDistanceGridPath, getMapScale } from '../../lib/map/scale';
-import { getStrokeScale, PAINTS, type Paint } from '../../lib/map/style';
 import type { Cell, CellGrid } from '../../lib/map/viewport';
 import type { SharedCamera } from './camera';
 import { CameraLayer, CellSvg } from './CameraLayer';
@@ -19,7 +18,7 @@ interface TileLayerProps {
   distanceGridOrigin: Point;
 }
 
-export function TileLayer({ camera, layer: { grid, cells }, distanceGridOrigin }: TileLayerProps) {
+export function TileLayer({ camera, layer: { grid, cells, hasDistanceGrid }, distanceGridOrigin }: TileLayerProps) {
   const spacingCells = getMapScale(grid, useFormat().system).width / grid.cellSize;
   return (
     <CameraLayer camera={camera} grid={grid}>
@@ -29,7 +28,7 @@ export function TileLayer({ camera, layer: { grid, cells }, distanceGridOrigin }
           cell={cell}
           grid={grid}
           content={content}
-          distanceGridPath={content.isDetailed ? null : buildDistanceGridPath(cell, distanceGridOrigin, spacingCells)}
+          distanceGridPath={hasDistanceGrid ? buildDistanceGridPath(cell, distanceGridOrigin, spacingCells) : null}
         />
       ))}
     </CameraLayer>
@@ -78,7 +77,13 @@ const TileCell = memo(
             );
           })}
           {distanceGridPath ? (
-            <Path testID="map-grid" d={distanceGridPath} stroke={mapColors.contour} strokeWidth={unitsPerPoint} />
+            <Path
+              testID="map-grid"
+              d={distanceGridPath}
+              stroke={colors.action}
+              strokeOpacity={0.13}
+              strokeWidth={unitsPerPoint}
+            />
           ) : null}
         </G>
       </CellSvg>

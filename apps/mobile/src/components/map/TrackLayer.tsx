@@ -97,7 +97,7 @@ const TrackCell = memo(
                 paths={highlightPaths}
                 width={HIGHLIGHT_WIDTH}
                 trackColor={colors.track}
-                upliftColor={colors.text}
+                upliftColor={mapColors.label}
                 unitsPerPoint={unitsPerPoint}
               />
             </G>

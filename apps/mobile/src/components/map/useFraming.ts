@@ -3,6 +3,9 @@ import { scheduleOnUI } from 'react-native-worklets';
 import type { Camera } from '../../lib/map/viewport';
 import { moveCamera, setFollowing, type SharedCamera } from './camera';
 
+/** The zoom for following a marker: about a kilometer across a phone. */
+export const FOLLOW_ZOOM = 15;
+
 interface FramingOptions {
   /** Where the camera rests until the rider moves it. */
   home: Camera;
@@ -26,7 +29,7 @@ export function useFraming(camera: SharedCamera, { home: { x, y, zoom }, subject
   useEffect(() => scheduleOnUI(setFollowing, camera, isLive ? !isPanned : follow), [camera, isLive, isPanned, follow]);
 
   useEffect(() => {
-    if (!isAdjusted) scheduleOnUI(moveCamera, camera, { x, y, zoom });
+    if (!isAdjusted) scheduleOnUI(moveCamera, camera, { x, y, zoom: follow ? Math.max(zoom, FOLLOW_ZOOM) : zoom });
   }, [camera, isAdjusted, follow, x, y, zoom]);
 
   return {

@@ -1,20 +1,21 @@
-import type { Point, TileAddress } from '@bikeskilog/core/tiles';
+import { PAINTS, type Paint, type PaintName, type Point, type TileAddress } from '@bikeskilog/core/tiles';
 import { buildAreaPath, buildLinePath, createCellFrame, type CellFrame } from './cellPath';
 import type { DecodedTile, NamedLine } from './decodeTile';
 import { clipLine, containsPoint, isOverlapping } from './geometry';
 import { findStraightSection, type Label } from './labels';
-import { PAINTS, type Paint, type PaintName } from './style';
 import { MIN_DETAILED_ZOOM } from './tileLoader';
 
 /** A label may follow a line that strays from straight by this fraction of a cell. */
 const LINE_LABEL_TOLERANCE = 1 / 45;
+/** Up to this level, a tile without shapes is the interior of a continent rather than a lack of data. */
+const MAX_OVERVIEW_LEVEL = 5;
 
 /** What one cell of the base map shows. */
 export interface CellContent {
   paths: { paintName: PaintName; data: string }[];
   labels: Label[];
   credits: string[];
-  /** When false, the cell shows the distance grid. */
+  /** False for a missing, blank or coarse tile. The map then shows the distance grid. */
   isDetailed: boolean;
 }
 
@@ -51,10 +52,11 @@ export function buildCellContent(cell: TileAddress, tile: DecodedTile | null): C
   }
 
   const places = tile.places.filter((place) => containsPoint(frame.clipBounds, place));
+  const isBlank = cell.z > MAX_OVERVIEW_LEVEL && Object.keys(tile.shapes).length === 0;
   return {
     paths: buildPaths(tile, frame, cell.z),
     labels: [...places.map((place) => ({ ...place, ...toWorld(place) })), ...tile.namedLines.flatMap(buildLineLabel)],
     credits: tile.credits,
-    isDetailed: tile.address.z >= Math.min(cell.z, MIN_DETAILED_ZOOM),
+    isDetailed: !isBlank && tile.address.z >= Math.min(cell.z, MIN_DETAILED_ZOOM),
   };
 }

@@ -1,12 +1,17 @@
-import { VectorTileLayer, type VectorTileFeature } from '@mapbox/vector-tile';
-import { PbfReader } from 'pbf';
-import { ATTRIBUTION_LAYER, type Point, type TileAddress } from '@bikeskilog/core/tiles';
+import type { VectorTileFeature } from '@mapbox/vector-tile';
+import {
+  getPlaceKind,
+  LINE_PAINTS,
+  listTileCredits,
+  POLYGON_PAINTS,
+  readTileLayers,
+  type PaintName,
+  type Point,
+  type TileAddress,
+} from '@bikeskilog/core/tiles';
 import { getBounds, type Shape } from './geometry';
-import { LINE_LABEL_MIN_ZOOMS, LINE_PAINTS, POLYGON_PAINTS, type LabelKind, type PaintName } from './style';
+import { LINE_LABEL_MIN_ZOOMS, type LabelKind } from './labelStyle';
 
-export const OSM_CREDIT = '© OpenStreetMap contributors';
-const LANDCOVER_CREDIT = 'ESA WorldCover (CC BY 4.0)';
-const LAYER_FIELD = 3;
 const [POINT_TYPE, LINE_TYPE] = [1, 2];
 
 export interface NamedPlace extends Point {
@@ -31,16 +36,6 @@ export interface DecodedTile {
   credits: string[];
 }
 
-/** `VectorTile` keeps one layer per name, but a tile combined from adjacent archives repeats names. */
-function readLayers(bytes: Uint8Array): VectorTileLayer[] {
-  return new PbfReader(bytes).readFields<VectorTileLayer[]>((field, layers, reader) => {
-    if (field !== LAYER_FIELD) return;
-    const end = reader.readVarint() + reader.pos;
-    if (end > bytes.length) throw new Error('The vector tile is truncated');
-    layers.push(new VectorTileLayer(reader, end));
-  }, []);
-}
-
 function readShapes(feature: VectorTileFeature): Shape[] {
   return feature.loadGeometry().map((points) => {
     for (let index = 0; index < points.length; index++) {
@@ -49,13 +44,6 @@ function readShapes(feature: VectorTileFeature): Shape[] {
     }
     return { points, bounds: getBounds(points) };
   });
-}
-
-function getPlaceKind(layerName: string, { kind, kind_detail }: VectorTileFeature['properties']): LabelKind | null {
-  if (layerName === 'pois') return kind === 'peak' ? 'peak' : null;
-  if (layerName !== 'places') return null;
-  if (kind === 'country' || kind === 'region') return 'country';
-  return kind_detail === 'city' || kind_detail === 'town' ? 'town' : 'village';
 }
 
 function addPlace(tile: DecodedTile, layerName: string, feature: VectorTileFeature): void {
@@ -82,21 +70,17 @@ function addShapes(tile: DecodedTile, layerName: string, feature: VectorTileFeat
 
 /** Extracts what the style draws from a Mapbox Vector Tile. Returns null if `bytes` is not a valid tile. */
 export function decodeTile(address: TileAddress, bytes: Uint8Array): DecodedTile | null {
-  const tile: DecodedTile = { address, shapes: {}, places: [], namedLines: [], credits: [] };
   try {
-    const layers = readLayers(bytes);
-    if (layers.length === 0) return null;
+    const layers = readTileLayers(bytes);
+    const tile: DecodedTile = { address, shapes: {}, places: [], namedLines: [], credits: listTileCredits(layers) };
     for (const layer of layers) {
       for (let index = 0; index < layer.length; index++) {
         const feature = layer.feature(index);
-        if (layer.name === ATTRIBUTION_LAYER) tile.credits.push(String(feature.properties.name));
-        else if (feature.type === POINT_TYPE) addPlace(tile, layer.name, feature);
+        if (feature.type === POINT_TYPE) addPlace(tile, layer.name, feature);
         else addShapes(tile, layer.name, feature);
       }
     }
-    if (tile.credits.length === 0) tile.credits.push(OSM_CREDIT);
-    if (layers.some(({ name }) => name === 'landcover')) tile.credits.push(LANDCOVER_CREDIT);
-    return tile;
+    return layers.length > 0 ? tile : null;
   } catch {
     return null;
   }

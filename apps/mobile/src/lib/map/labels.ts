@@ -2,7 +2,7 @@ import simplify from 'simplify-js';
 import type { Point } from '@bikeskilog/core/tiles';
 import type { NamedPlace } from './decodeTile';
 import { createSquare, interpolatePoint, isOverlapping, mergeBounds, type Bounds } from './geometry';
-import { LABEL_STYLES } from './style';
+import { LABEL_STYLES } from './labelStyle';
 import { getWorldSize } from './viewport';
 
 /** A name at a world position. */
@@ -25,7 +25,7 @@ export interface PlacedLabel {
 const KIND_ORDER = Object.keys(LABEL_STYLES);
 const MAX_LABEL_COUNT = 48;
 /** In points. */
-const LABEL_SPACING = 5;
+const OBSTACLE_MARGIN = 2;
 const MIN_REPEAT_DISTANCE = 320;
 const FIRST_FULL_WIDTH_CODE = 0x2e80;
 
@@ -101,7 +101,7 @@ export function placeLabels(labels: readonly Label[], { zoom, formatElevation, i
   for (const label of labels.filter(({ minZoom }) => minZoom <= zoom).sort(comparePriority)) {
     if (placed.length === MAX_LABEL_COUNT) break;
     const { name, elevationM, angle = 0, maxLength = Infinity } = label;
-    const { fontSize, offsets } = LABEL_STYLES[label.kind];
+    const { fontSize, margin, offsets } = LABEL_STYLES[label.kind];
     const text = elevationM === undefined ? name : `${name} · ${formatElevation(elevationM)}`;
     const width = estimateTextWidth(text, fontSize);
     if (width * worldPerPoint > maxLength || isRepeated(label)) continue;
@@ -109,11 +109,11 @@ export function placeLabels(labels: readonly Label[], { zoom, formatElevation, i
     for (const offset of offsets) {
       const distance = offset * worldPerPoint;
       const center = { x: label.x - distance * Math.sin(angle), y: label.y + distance * Math.cos(angle) };
-      const measure = (margin: number) =>
-        createFootprint(center, angle, width * worldPerPoint, fontSize * worldPerPoint, margin * worldPerPoint);
-      const footprint = measure(LABEL_SPACING);
+      const getFootprint = (padding: number) =>
+        createFootprint(center, angle, width * worldPerPoint, fontSize * worldPerPoint, padding * worldPerPoint);
+      const footprint = getFootprint(margin);
       if (occupied.some((other) => isColliding(footprint, other))) continue;
-      if (isObstructed(footprint.bounds) && measure(2).squares.some(isObstructed)) continue;
+      if (isObstructed(footprint.bounds) && getFootprint(OBSTACLE_MARGIN).squares.some(isObstructed)) continue;
       placed.push({ label, text, center, width });
       occupied.push(footprint);
       break;

@@ -73,6 +73,12 @@ export function unprojectViewPoint(camera: Camera, size: Size, viewPoint: Point)
   };
 }
 
+export function unprojectViewBounds(camera: Camera, size: Size, { minX, minY, maxX, maxY }: Bounds): Bounds {
+  const topLeft = unprojectViewPoint(camera, size, { x: minX, y: minY });
+  const bottomRight = unprojectViewPoint(camera, size, { x: maxX, y: maxY });
+  return { minX: topLeft.x, minY: topLeft.y, maxX: bottomRight.x, maxY: bottomRight.y };
+}
+
 /** The camera at `zoom` that leaves the world position `focus` where it is on screen. */
 export function zoomAround(camera: Camera, zoom: number, focus: Point): Camera {
   'worklet';

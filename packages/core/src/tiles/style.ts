@@ -1,4 +1,4 @@
-import { mapColors } from '@bikeskilog/core/look';
+import { mapColors } from '../look';
 
 export interface Paint {
   color: string;
@@ -86,25 +86,3 @@ export const LINE_PAINTS = new Map<string, PaintByKind>([
   ['lifts', mapKinds({ lift: '*' })],
   ['pistes', mapKinds({ piste: '*' })],
 ]);
-
-/** In order of priority. `offsets` are the distances in points, across the text, at which a label may be placed. */
-export const LABEL_STYLES = {
-  country: { fontSize: 12, color: mapColors.minorLabel, offsets: [0] },
-  town: { fontSize: 13, color: mapColors.label, offsets: [0, 16, -16, 30, -30] },
-  peak: { fontSize: 11, color: mapColors.label, offsets: [-14, 14] },
-  village: { fontSize: 11, color: mapColors.label, offsets: [0, -15, 15] },
-  line: { fontSize: 10, color: mapColors.minorLabel, offsets: [-11, 11, -20, 20] },
-};
-
-export type LabelKind = keyof typeof LABEL_STYLES;
-
-/** The zoom from which a named line of each paint is labeled. */
-export const LINE_LABEL_MIN_ZOOMS: Partial<Record<PaintName, number>> = {
-  lift: 12.5,
-  river: 13,
-  path: 13.2,
-  piste: 14,
-  majorRoad: 14.5,
-  stream: 15,
-  minorRoad: 16,
-};
