@@ -99,7 +99,7 @@ test('a snow day leads with descent and runs, and is confirmed by saving', async
   await rider.patch('/me', { units: 'imperial' });
   await rider.addGear({
     type: 'skis',
-    name: 'All-mountain 98 with the touring bindings and the red topsheet'.slice(0, 60),
+    name: 'All-mountain 98 with the touring bindings and a red topsheet',
   });
   await page.goto('/record');
   await expect(screen(page).getByRole('button', { name: 'Gear: All-mountain' })).toBeVisible();
@@ -175,6 +175,15 @@ test.describe('with no gear yet', () => {
     await expect
       .poll(() => getDeviceState(page))
       .toMatchObject({ isLocationTaskStarted: false, isScreenKeptAwake: false, hapticEvents: ['start', 'stop'] });
+  });
+
+  test('a double tap on Start does not pause the ride', async ({ page }) => {
+    await screen(page)
+      .getByRole('button', { name: 'Start' })
+      .dblclick({ position: { x: 80, y: 30 } });
+    await expect
+      .poll(() => getDeviceState(page))
+      .toMatchObject({ isLocationTaskStarted: true, hapticEvents: ['start'] });
   });
 
   test('the strip on another tab leads back to the recording', async ({ page }) => {

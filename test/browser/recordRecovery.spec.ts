@@ -1,7 +1,8 @@
 import { decodeTrack } from '@bikeskilog/core/track';
 import { getFigure } from './support/activity';
-import { answer, devControl, expect, inspectScreen, press, screen, test } from './support/fixtures';
+import { answer, devControl, expect, inspectScreen, openTab, press, screen, test } from './support/fixtures';
 import {
+  getDeviceState,
   listActivities,
   playTrack,
   saveRecording,
@@ -92,4 +93,14 @@ test('a failed storage write is shown and retried', async ({ page }) => {
   await expect(warning).toBeHidden();
   await page.reload();
   await expect(getFigure(page, 'Moving time: 0:10:00')).toBeVisible();
+});
+
+test('sign-out warns of the recording and switches location off', async ({ page }) => {
+  await openTab(page, 'More');
+  await press(page, /^Settings/);
+  await press(page, 'Sign out');
+  await answer(page, 'Sign out anyway');
+  await expect
+    .poll(() => getDeviceState(page))
+    .toMatchObject({ isLocationTaskStarted: false, isScreenKeptAwake: false });
 });

@@ -5,7 +5,7 @@ import type {
   LocationFix,
   LocationService,
 } from '@bikeskilog/mobile/src/lib/services/recording';
-import { DEMO_ORIGIN } from '../../../test/standIns/demoMountain';
+import { getDemoLinePoints } from '../../../test/standIns/demoMountain';
 import { devClock } from '../base/clock';
 import { remembered } from '../standIns';
 
@@ -44,7 +44,7 @@ export const devLocation: LocationService = {
   stopUpdates: async () => isLocationTaskStarted.set(false),
 
   watchPosition(listener) {
-    const { lat, lon } = DEMO_ORIGIN;
+    const [{ lat, lon }] = getDemoLinePoints('Village Gondola');
     const accuracyM = getAccuracyM();
     const fix: LocationFix = { timestampMs: devClock.now(), lat, lon, accuracyM, altitudeM: null, speedMps: null };
     const timer = setTimeout(listener, 300, fix);

@@ -144,6 +144,15 @@ describe('when storage fails', () => {
     expect((await reopenApp(phone)).getProgress().durationSec).toBe(300);
   });
 
+  test('Discard after a failed save leaves no track file', async () => {
+    const fault = createWriteFault();
+    const { phone, app } = await recordFirstHalf(fault.beforeWrite);
+    fault.pattern = /queue\//;
+    await expect(app.recorder.save()).rejects.toThrow('full');
+    await app.recorder.discard();
+    expect([...phone.stored.files.keys()]).toEqual([]);
+  });
+
   test('a journal that outlives its save is erased at the next launch', async () => {
     const fault = createWriteFault();
     const { phone, app } = await recordFirstHalf(fault.beforeWrite);

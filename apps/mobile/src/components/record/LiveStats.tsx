@@ -39,7 +39,7 @@ export function LiveStats({ sport, progress }: { sport: Sport; progress: Recordi
     <View style={styles.stats}>
       <StatRow>
         {primaryStats.map((stat) => (
-          <Stat key={stat.label} {...stat} size="clock" centered />
+          <Stat key={stat.label} {...stat} size={isRide || !isCompact ? 'clock' : 'largeFigure'} centered />
         ))}
       </StatRow>
       <View style={styles.row}>
@@ -55,7 +55,7 @@ export function LiveStats({ sport, progress }: { sport: Sport; progress: Recordi
 
 const styles = StyleSheet.create({
   stats: { gap: space.lg, paddingBottom: space.xs },
-  row: { flexDirection: 'row' },
-  /** Equal widths keep a figure in position while its neighbors change. */
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  /** The minimum width keeps a figure in position while its neighbors change. */
+  cell: { flexGrow: 1, minWidth: '30%' },
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import type { RecordingHeader } from '../../lib/recording/header';
+import { isAwaitingSave, type RecordingHeader } from '../../lib/recording/header';
 import { Button, ButtonRow } from '../common';
 import { useDiscardRecording, useResumeRecording } from './useRecordingActions';
 
@@ -20,7 +20,7 @@ export function RecordingControls({ header }: { header: RecordingHeader }) {
   });
 
   const resumeButton = <Button label="Resume" icon="play" kind="secondary" size="glove" onPress={resume.run} />;
-  if (header.status === 'stopped' || header.status === 'interrupted') {
+  if (isAwaitingSave(header)) {
     return (
       <>
         <ButtonRow>

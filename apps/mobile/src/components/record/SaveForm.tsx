@@ -12,7 +12,7 @@ import { Button, ButtonRow, Field, Hint, Screen, Stat, StatRow, useToast } from 
 import { WearPreview } from '../gear/WearPreview';
 import { ConditionsPicker, conditionsTitle } from '../pickers/ConditionsPicker';
 import { GearPicker, type GearChoice } from '../pickers/GearPicker';
-import { getActivityNoun } from './labels';
+import { getSportNoun } from './labels';
 import { useDiscardRecording, useResumeRecording } from './useRecordingActions';
 import { WarningNotice } from './WarningNotice';
 
@@ -38,7 +38,7 @@ function SaveStats({ progress, totals }: { progress: RecordingProgress; totals: 
         <StatRow>
           <Stat label="Timer" value={clock} />
         </StatRow>
-        <Hint icon="map-marker-off-outline">No GPS track was recorded, so the timer’s duration counts.</Hint>
+        <Hint icon="map-marker-off-outline">No GPS track was recorded, so the timer counts.</Hint>
       </>
     );
   }
@@ -68,7 +68,7 @@ export function SaveForm({ progress }: { progress: RecordingProgress }) {
 
   const { header } = progress;
   const { id, sport, gearId, notMyGear, conditions } = header;
-  const noun = getActivityNoun(sport);
+  const noun = getSportNoun(sport);
   const isGearMissing = sport !== 'ride' && !notMyGear && !allGear.some((gear) => gear.id === gearId);
   const isSnowMissing = sport !== 'ride' && conditions === null;
 
@@ -89,10 +89,13 @@ export function SaveForm({ progress }: { progress: RecordingProgress }) {
   }
 
   const footer = (
-    <ButtonRow>
-      <Button label="Discard" kind="secondary" disabled={save.busy} onPress={discard.run} />
-      <Button label="Save" busy={save.busy} onPress={save.run} />
-    </ButtonRow>
+    <>
+      <Button label="Keep recording" icon="play" kind="plain" disabled={save.busy} onPress={resume.run} />
+      <ButtonRow>
+        <Button label="Discard" kind="secondary" disabled={save.busy} onPress={discard.run} />
+        <Button label="Save" busy={save.busy} onPress={save.run} />
+      </ButtonRow>
+    </>
   );
   return (
     <Screen title={`Save ${noun}`} onBack={returnToRecordTab} footer={footer}>
@@ -117,7 +120,6 @@ export function SaveForm({ progress }: { progress: RecordingProgress }) {
         activity={{ ...totals, id, sport, conditions, confirmed: true, duplicateOf: null }}
       />
       {!isOnline && <Hint icon="cloud-off-outline">Offline. This {noun} stays on your phone until it uploads.</Hint>}
-      <Button label="Keep recording" icon="play" kind="plain" disabled={save.busy} onPress={resume.run} />
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
-import type { Sport } from '@bikeskilog/core/api';
+import { GEAR_OF_SPORT, type Sport } from '@bikeskilog/core/api';
 import type { Tone } from '../../constants/theme';
 import type { GpsQuality } from '../../lib/recording/gpsQuality';
 import type { RecordingStatus } from '../../lib/recording/header';
 import type { RecordingProgress } from '../../lib/recording/recording';
 import type { IconName } from '../common';
+import { getActivityNoun } from '../gear/wearText';
 
 export type DisplayStatus = RecordingStatus | 'autoPaused';
 
@@ -23,7 +24,7 @@ export const GPS_BADGES: Record<GpsQuality, { label: string; tone: Tone }> = {
   lost: { label: 'No GPS', tone: 'due' },
 };
 
-export const getActivityNoun = (sport: Sport): string => (sport === 'ride' ? 'ride' : 'snow day');
+export const getSportNoun = (sport: Sport): string => getActivityNoun({ type: GEAR_OF_SPORT[sport] });
 
 export const hasUsableSignal = ({ header, gpsQuality }: RecordingProgress): boolean =>
   header.status === 'recording' && (gpsQuality === 'good' || gpsQuality === 'weak');

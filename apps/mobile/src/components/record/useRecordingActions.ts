@@ -2,7 +2,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import type { RecordingHeader, StartOptions } from '../../lib/recording/header';
 import { useDialog } from '../common';
-import { getActivityNoun } from './labels';
+import { getSportNoun } from './labels';
 import { useLocationAccess } from './useLocationAccess';
 
 /** Only a denied permission prevents a start. Any lesser access starts with a warning. */
@@ -32,7 +32,7 @@ export function useDiscardRecording({ sport }: RecordingHeader, onDiscarded?: ()
   const { confirm } = useDialog();
   return useAction(async () => {
     const isConfirmed = await confirm({
-      title: `Discard this ${getActivityNoun(sport)}?`,
+      title: `Discard this ${getSportNoun(sport)}?`,
       message: 'Its track and time are deleted, and it adds no wear. This cannot be undone.',
       action: 'Discard',
       cancel: 'Keep it',

@@ -30,7 +30,7 @@ export const WARNINGS: Record<Warning, WarningText> = {
     tone: 'due',
     title: 'Location access is off',
     detail: 'Bike Ski Log needs your location to record your track, distance and climb. Allow it in Settings.',
-    recordingDetail: 'Your track so far is safe. Allow location again in Settings to carry on.',
+    recordingDetail: 'Your track so far is safe. Allow location again to continue it.',
   },
   servicesOff: {
     icon: 'crosshairs-off',
@@ -56,13 +56,13 @@ export const WARNINGS: Record<Warning, WarningText> = {
     icon: 'satellite-variant',
     tone: 'soon',
     title: 'No GPS signal',
-    detail: 'The track carries on as soon as it is back.',
+    detail: 'The track continues as soon as it is back.',
   },
   poor: {
     icon: 'satellite-variant',
     tone: 'soon',
     title: 'The GPS signal is too weak',
-    detail: 'The track carries on under open sky.',
+    detail: 'The track continues under open sky.',
   },
   whileInUse: {
     icon: 'cellphone-lock',

@@ -6,7 +6,7 @@ const BAROMETER_EXIT_SHARE = 0.5;
 
 /** The filter that GPS altitude passes before it enters a barometric track. */
 const GPS_TIME_CONSTANT_SEC = 20;
-const GPS_DEAD_BAND_M = 6;
+const GPS_DEAD_BAND_M = 5;
 
 /** The offset that prevents a step fades with this time constant once the track's own source is active again. */
 const OFFSET_TIME_CONSTANT_SEC = 120;

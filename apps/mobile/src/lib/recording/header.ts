@@ -29,6 +29,9 @@ export type RecordingChoices = Partial<Pick<RecordingHeader, 'sport' | 'gearId' 
 
 export const toEpochSec = (epochMs: number): number => Math.round(epochMs / 1000);
 
+export const isAwaitingSave = ({ status }: RecordingHeader): boolean =>
+  status === 'stopped' || status === 'interrupted';
+
 export const getLastInterval = ({ intervals }: RecordingHeader): Interval => intervals[intervals.length - 1];
 
 export function updateLastInterval(header: RecordingHeader, fields: Partial<Interval>): RecordingHeader {

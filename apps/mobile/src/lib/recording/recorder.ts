@@ -159,7 +159,13 @@ export function createRecorder(services: RepositoryServices & SensorServices) {
     resume: () => runCommand(() => getRecording()?.resume()),
     stop: () => runCommand(() => getRecording()?.suspend('stopped')),
     setChoices: (choices: RecordingChoices) => applyChange(() => getRecording()?.setChoices(choices)),
-    discard: () => finishRecording(async () => repository?.discardRecording()),
+
+    discard: () =>
+      finishRecording(async () => {
+        // A failed save can leave the track's file behind.
+        await account?.tracks.forgetUnused([getRecording()?.getHeader().id]);
+        await repository?.discardRecording();
+      }),
 
     /** The journal is erased only after the track and its queue entry are stored. Null if there is nothing to save. */
     save: () =>

@@ -1,7 +1,7 @@
 import type { LiveTotals, Track } from '@bikeskilog/core/track';
 import type { Clock, KeyValueStorage } from '../services/base';
 import type { LocationFix } from '../services/recording';
-import { quantizeFix, type StoredFix } from './chunk';
+import { quantizeFix } from './chunk';
 import { createClockOffsetDetector, type ClockOffset } from './clockOffset';
 import { classifyFix, getGpsQuality, type GpsQuality, type GpsSignal } from './gpsQuality';
 import {
