@@ -7,7 +7,7 @@ import type { StandIns } from '../standIns';
 import { devBarometer, devLocation, isLocationTaskStarted, setLocationAccess, settingsOpenCount } from './location';
 import { createPlayer } from './player';
 import { RecordingPanel } from './RecordingPanel';
-import { scheduleRecordings } from './scheduledRecorder';
+import { hasSyncedAccount, scheduleRecordings } from './scheduledRecorder';
 
 export function createRecordingStandIns(base: BaseServices): StandIns<RecordingServices> {
   const isStorageFull = observable(false);
@@ -37,6 +37,7 @@ export function createRecordingStandIns(base: BaseServices): StandIns<RecordingS
       },
     },
     controls: {
+      hasSyncedAccount,
       playTrack: player.playTrack,
       setLocationAccess,
       setRecordingStorageFull: isStorageFull.set,

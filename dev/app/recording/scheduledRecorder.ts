@@ -7,6 +7,11 @@ import { findFreeStartMs, MAX_START_SHIFT_MS } from './freeTime';
 
 const shiftBeforeStartMs = remembered('shiftBeforeStartMs', 0);
 
+let account: Account | null = null;
+
+/** Whether the first sync has brought the gear that Start preselects. */
+export const hasSyncedAccount = (): boolean => account?.store.getState().records.complete ?? false;
+
 /** Returns from a recording in the past, and keeps the clock within what the server accepts. */
 function restoreClock() {
   clockShiftMs.set(Math.min(Math.max(clockShiftMs.get(), shiftBeforeStartMs.get()), MAX_START_SHIFT_MS));
@@ -14,7 +19,6 @@ function restoreClock() {
 
 /** Moves the dev clock to free time for each recording, so that any number of fast plays can be saved. */
 export function scheduleRecordings(recorder: Recorder): Recorder {
-  let account: Account | null = null;
   return {
     ...recorder,
     attachAccount(signedIn) {

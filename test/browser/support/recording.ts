@@ -20,6 +20,7 @@ export const listActivities = (rider: Rider) => rider.must<Activity[]>('GET', '/
 /** Opens the Record tab and starts with the preselected gear. The app must show a tab screen. */
 export async function startRecording(page: Page): Promise<void> {
   await openTab(page, 'Record');
+  await expect.poll(() => devControl(page, 'hasSyncedAccount')).toBe(true);
   await press(page, 'Start');
   await expect(screen(page).getByRole('button', { name: 'Pause' })).toBeVisible();
 }

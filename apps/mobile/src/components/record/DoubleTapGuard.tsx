@@ -4,7 +4,7 @@ import { space } from '../../constants/theme';
 
 const DOUBLE_TAP_MS = 500;
 
-/** Absorbs touches just after mounting, so that a double tap on Start cannot hit the Pause that replaces it. */
+/** Absorbs touches just after mounting, so that a double tap on Start or Stop cannot hit the button that replaces it. */
 export function DoubleTapGuard({ children }: PropsWithChildren) {
   const [isBlocking, setIsBlocking] = useState(true);
 

@@ -12,6 +12,7 @@ import { Button, ButtonRow, Field, Hint, Screen, Stat, StatRow, useToast } from 
 import { WearPreview } from '../gear/WearPreview';
 import { ConditionsPicker, conditionsTitle } from '../pickers/ConditionsPicker';
 import { GearPicker, type GearChoice } from '../pickers/GearPicker';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { getSportNoun } from './labels';
 import { useDiscardRecording, useResumeRecording } from './useRecordingActions';
 import { WarningNotice } from './WarningNotice';
@@ -89,13 +90,13 @@ export function SaveForm({ progress }: { progress: RecordingProgress }) {
   }
 
   const footer = (
-    <>
+    <DoubleTapGuard>
       <Button label="Keep recording" icon="play" kind="plain" disabled={save.busy} onPress={resume.run} />
       <ButtonRow>
         <Button label="Discard" kind="secondary" disabled={save.busy} onPress={discard.run} />
         <Button label="Save" busy={save.busy} onPress={save.run} />
       </ButtonRow>
-    </>
+    </DoubleTapGuard>
   );
   return (
     <Screen title={`Save ${noun}`} onBack={returnToRecordTab} footer={footer}>
