@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { openAccount } from '@bikeskilog/mobile/src/store/account';
+import { selectAll } from '@bikeskilog/mobile/src/store/selectors';
 import { createSession } from '@bikeskilog/mobile/src/store/session';
 import { editProfile } from '@bikeskilog/mobile/src/store/writes/profile';
 import { createPhone } from '../support/phone';
@@ -49,4 +51,14 @@ test('a locked keychain is reported as unreadable, not as signed out', async () 
   const restartedSession = createSession(phone.services);
   await restartedSession.restore();
   expect(restartedSession.state.get().status).toBe('unreadable');
+});
+
+test('a profile edit shows before the first feed page has arrived', async () => {
+  const { session } = await server.signUp();
+  const phone = createPhone(server.url);
+  phone.online.set(false);
+  const account = await openAccount(phone.services, session);
+  onTestFinished(() => account.close());
+  await editProfile(account, { units: 'imperial' });
+  expect(selectAll.profile(account.store.getState())).toMatchObject([{ units: 'imperial' }]);
 });

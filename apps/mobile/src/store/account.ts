@@ -22,7 +22,10 @@ export async function openAccount(services: AccountServices, { token, user }: Se
   const api = createApiClient(services, token);
   const recordFiles = createRecordFiles(files);
   const onUnreadable = () => crashes.report(new Error('An unreadable queued write was set aside'), 'storage');
-  const store = createStore(...(await Promise.all([recordFiles.load(), loadQueue(local, onUnreadable)])));
+  const [records, queuedWrites] = await Promise.all([recordFiles.load(), loadQueue(local, onUnreadable)]);
+  // Before the first feed page, a queued profile edit is applied to the profile from the sign-in response.
+  records.tables.profile = { [user.id]: user, ...records.tables.profile };
+  const store = createStore(records, queuedWrites);
   const queue = createQueue(store, local, clock);
   const tracks = createTracks(store, api, files);
   const sync = createSync({ store, api, queue, files, recordFiles, tracks, crashes });
