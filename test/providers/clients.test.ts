@@ -97,3 +97,10 @@ describe.each(['wahoo', 'karoo', 'rwgps', 'strava'])('%s listing', (name) => {
     expect(await listAllReferences(client, Date.UTC(2020, 0, 1) + 140 * DAY_MS)).toHaveLength(10);
   });
 });
+
+test('a restarted stand-in accepts the tokens that a development database still holds', async ({ onTestFinished }) => {
+  const { session } = await openSession(standIns.wahoo);
+  const restartedStandIns = await startProviderStandIns();
+  onTestFinished(restartedStandIns.close);
+  expect(await listAllReferences({ provider: restartedStandIns.wahoo.provider, session })).toHaveLength(1);
+});

@@ -54,6 +54,17 @@ test('a Garmin snow day arrives unconfirmed and names its device', async ({ ride
   ]);
 });
 
+test.for([
+  ['Edge 540', 3200],
+  ['Edge 25', 3000],
+])(
+  'a 3,000 m track that a Garmin %s reports as 3,200 m is stored as %i m',
+  async ([deviceName, expectedDistanceM], { rider, connectProvider }) => {
+    await connectProvider('garmin', [createShortActivity(1, { overrides: { deviceName, distanceInMeters: 3200 } })]);
+    expect(await listActivities(rider)).toMatchObject([{ distanceM: expect.closeTo(expectedDistanceM, -1) }]);
+  },
+);
+
 test('the same ride from two providers is one activity from the first', async ({ rider, connectProvider }) => {
   const ride = createShortActivity(1);
   await connectProvider('wahoo', [ride]);

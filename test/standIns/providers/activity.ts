@@ -1,6 +1,6 @@
 import type { Sport } from '@bikeskilog/core/api';
 import { writeFit } from '@bikeskilog/core/export';
-import type { Track } from '@bikeskilog/core/track';
+import { analyzeTrack, type Track } from '@bikeskilog/core/track';
 
 export type StandInSport = Sport | 'run';
 
@@ -40,9 +40,12 @@ export function createStandInActivity({
   return activity;
 }
 
-/** The figures of a provider's summary. An import uses the distance and climb only if there is no track. */
+const MANUAL_ENTRY_TOTALS = { elapsedSec: 3600, distanceM: 18_200, climbM: 520 };
+
+/** The figures of a provider's summary. */
 export function summarizeActivity(activity: StandInActivity) {
-  const points = activity.getTrack()?.points ?? [];
-  const durationSec = points.length > 0 ? points[points.length - 1].t - points[0].t : 3600;
-  return { startAt: new Date(activity.startMs).toISOString(), durationSec, distanceM: 18_200, climbM: 520, points };
+  const track = activity.getTrack();
+  const { elapsedSec, distanceM, climbM } = track ? analyzeTrack(track, { sport: 'ride' }).totals : MANUAL_ENTRY_TOTALS;
+  const startAt = new Date(activity.startMs).toISOString();
+  return { startAt, durationSec: elapsedSec, distanceM, climbM, points: track?.points ?? [] };
 }
