@@ -24,7 +24,7 @@ const { outputFiles } = await build({
   entryPoints: Object.keys(PAGE_TITLES).map((pageName) => ({ in: `src/${pageName}/main.tsx`, out: pageName })),
   outdir: assetDirectory,
   entryNames: '[name]-[hash]',
-  loader: { '.ttf': 'file', '.png': 'file', '.svg': 'dataurl' },
+  loader: { '.ttf': 'file', '.png': 'file', '.pmtiles': 'file', '.svg': 'dataurl' },
   banner: { css: `:root{${colorVariables.join(';')}}` },
   target: ['chrome111', 'firefox115', 'safari16.4'],
   bundle: true,

@@ -83,8 +83,6 @@ test(
 
 test('dragging a point changes the distance live, and Undo restores it', async ({ rider, openWebPage }) => {
   const builder = await openWebPage('builder', rider.email);
-  await expect(findMap(builder)).toBeVisible();
-  await inspectWebPage(builder, 'builder-empty');
   await drawRoute(builder, 'Loop');
   const initialDistance = await findTotal(builder, 'Distance').textContent();
 
@@ -210,4 +208,21 @@ test('a drawing survives an expired session', async ({ rider, server, openWebPag
   await signInOnWeb(builder, rider.email);
   await saveRoute(builder);
   await expect(findHandles(builder)).toHaveCount(3);
+});
+
+test('a new rider starts on the bundled world map', async ({ rider, openWebPage }) => {
+  const builder = await openWebPage('builder', rider.email);
+  await expect(builder.getByRole('link', { name: '© OpenStreetMap contributors' })).toBeVisible();
+  await inspectWebPage(builder, 'builder-empty');
+});
+
+test('an area without tiles shows a grid', async ({ rider, openWebPage }) => {
+  await addRoute(
+    rider,
+    'Far away',
+    [0, 0.01].map((lat) => ({ lat, lon: 20, ele: null })),
+  );
+  const builder = await openWebPage('builder', rider.email);
+  await expect(builder.locator('.map-grid').first()).toBeVisible();
+  await inspectWebPage(builder, 'builder-grid');
 });

@@ -1,5 +1,6 @@
 import { createDemoTrack } from '../standIns/demoMountain';
 import { addRoute } from '../support/routes';
+import { connectProvider } from './support/connections';
 import { answer, devControl, expect, inspectScreen, press, screen, test } from './support/fixtures';
 
 const LONG_NAME = 'The long way round past the upper lake and down through town';
@@ -56,4 +57,17 @@ test('a route is deleted after confirmation', async ({ page, rider }) => {
   await answer(page, 'Delete');
   await expect(screen(page).getByText('No routes yet')).toBeVisible();
   await expect.poll(() => rider.must('GET', '/routes')).toEqual([]);
+});
+
+test('a failed send says why', async ({ page, rider, server, expectErrors }) => {
+  expectErrors(/status of 4\d\d.*\/send/);
+  const wahooAccount = server.standIns.wahoo.createAccount([]);
+  await connectProvider(page, 'Wahoo', wahooAccount);
+  await connectProvider(page, 'Karoo', server.standIns.karoo.createAccount([]));
+  wahooAccount.deniedPermissions.push('routes');
+  await addRoute(rider, 'Loop');
+  await openRoute(page, 'Loop');
+  await press(page, 'Send to Wahoo');
+  await expect(screen(page).getByRole('alert')).toContainText('Wahoo does not allow routes');
+  await inspectScreen(page, 'route-send-failed');
 });

@@ -51,6 +51,12 @@
   pointer-events: none;
 }
 
+.map-grid {
+  background:
+    linear-gradient(var(--contour) 1px, transparent 0) 0 0 / 64px 64px,
+    linear-gradient(90deg, var(--contour) 1px, transparent 0) 0 0 / 64px 64px;
+}
+
 .map-overlay {
   z-index: 1;
   display: flex;

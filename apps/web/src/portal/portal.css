@@ -144,6 +144,16 @@
   gap: 8px;
 }
 
+@media (max-width: 479px) {
+  .line-item {
+    grid-template-columns: 1fr 44px;
+  }
+
+  .line-item > :first-child {
+    grid-column: 1 / -1;
+  }
+}
+
 @media (max-width: 1159px) {
   .gear-columns {
     grid-template-columns: 1fr;

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Route } from '@bikeskilog/core/api';
 import { formatRouteTotals } from '@bikeskilog/core/route';
 import { space } from '../../constants/theme';
@@ -61,7 +61,9 @@ function RouteRow({ route }: { route: Route }) {
       leading={<IconTile name="map-marker-path" tone="track" size={44} />}
       onPress={() => router.push(`/route/${route.id}`)}
     >
-      <SyncChip id={route.id} />
+      <View style={styles.chip}>
+        <SyncChip id={route.id} />
+      </View>
     </Row>
   );
 }
@@ -77,4 +79,7 @@ function BuildRouteButton() {
   return <Button label="Build a route" icon="open-in-new" onPress={openBuilder.run} />;
 }
 
-const styles = StyleSheet.create({ list: { padding: space.lg, paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  list: { padding: space.lg, paddingTop: space.xs },
+  chip: { alignItems: 'flex-start' },
+});

@@ -1,51 +1,88 @@
 import {
   CenteredTextSymbolizer,
   GeomType,
+  LineLabelSymbolizer,
   LineSymbolizer,
   PolygonSymbolizer,
   type Filter,
   type LabelRule,
   type PaintRule,
 } from 'protomaps-leaflet';
-import { colors, mapColors } from '@bikeskilog/core/look';
+import { mapColors } from '@bikeskilog/core/look';
+import {
+  getPlaceKind,
+  getStrokeScale,
+  LABEL_STYLES,
+  LINE_LABEL_MIN_ZOOMS,
+  LINE_PAINTS,
+  PAINTS,
+  POLYGON_PAINTS,
+  type LabelKind,
+  type Paint,
+  type PaintName,
+} from '@bikeskilog/core/tiles';
 
-const createFilter =
-  (geomType: GeomType, kinds?: string[]): Filter =>
-  (_zoom, feature) =>
-    feature.geomType === geomType && (!kinds || kinds.includes(String(feature.props.kind)));
+/** For each source layer that uses `paintName`, a filter that selects its features. */
+function listSelectors(paintName: PaintName): { dataLayer: string; filter: Filter }[] {
+  const isLine = 'width' in PAINTS[paintName];
+  const expectedType = isLine ? GeomType.Line : GeomType.Polygon;
+  return [...(isLine ? LINE_PAINTS : POLYGON_PAINTS)]
+    .filter(([, paintByKind]) => [...paintByKind.values()].includes(paintName))
+    .map(([dataLayer, paintByKind]) => ({
+      dataLayer,
+      filter: (_zoom, { geomType, props }) =>
+        geomType === expectedType && (paintByKind.get(String(props.kind)) ?? paintByKind.get('*')) === paintName,
+    }));
+}
 
-const createFillRule = (dataLayer: string, fill: string, kinds?: string[]): PaintRule => ({
-  dataLayer,
-  filter: createFilter(GeomType.Polygon, kinds),
-  symbolizer: new PolygonSymbolizer({ fill }),
+function createSymbolizer({ color, width, dash }: Paint) {
+  if (width === undefined) return new PolygonSymbolizer({ fill: color });
+  const getWidth = (zoom: number) => width * getStrokeScale(zoom);
+  return new LineSymbolizer({ color, width: getWidth, dash, dashColor: color, dashWidth: getWidth });
+}
+
+const PAINT_NAMES = Object.keys(PAINTS) as PaintName[];
+
+/** The app's map style, translated into the library's rules. */
+export const PAINT_RULES: PaintRule[] = PAINT_NAMES.flatMap((paintName) => {
+  const paint: Paint = PAINTS[paintName];
+  const symbolizer = createSymbolizer(paint);
+  return listSelectors(paintName).map((selector) => ({ ...selector, symbolizer, minzoom: paint.minLevel }));
 });
 
-const createLineRule = (dataLayer: string, color: string, width: number, kinds?: string[]): PaintRule => ({
-  dataLayer,
-  filter: createFilter(GeomType.Line, kinds),
-  symbolizer: new LineSymbolizer({ color, width }),
+const getTextOptions = (kind: LabelKind) => ({
+  labelProps: ['name:en', 'name'],
+  font: `600 ${LABEL_STYLES[kind].fontSize}px Barlow, sans-serif`,
+  fill: LABEL_STYLES[kind].color,
+  stroke: mapColors.ground,
+  width: 1.5,
 });
 
-export const PAINT_RULES: PaintRule[] = [
-  createFillRule('earth', mapColors.ground),
-  createFillRule('landuse', mapColors.forest, ['forest', 'wood']),
-  createLineRule('contours', mapColors.contour, 1),
-  createFillRule('water', mapColors.water),
-  createLineRule('water', mapColors.water, 1),
-  createLineRule('roads', mapColors.minorRoad, 1.2, ['minor_road', 'path']),
-  createLineRule('roads', mapColors.majorRoad, 2, ['major_road', 'highway']),
-];
+/** A canvas does not wait for a font, so labels must not be laid out before this resolves. */
+export const loadLabelFont = () => document.fonts.load(getTextOptions('town').font);
 
-export const LABEL_FONT = '600 13px Barlow';
+function createPlaceRule(dataLayer: string, kind: LabelKind): LabelRule {
+  const getMinZoom = (props: Record<string, unknown>) => Number(props.min_zoom) || 0;
+  return {
+    dataLayer,
+    filter: (zoom, { props }) =>
+      zoom >= getMinZoom(props) && getPlaceKind(dataLayer, props as Record<string, string>) === kind,
+    sort: (a, b) => getMinZoom(a) - getMinZoom(b),
+    symbolizer: new CenteredTextSymbolizer(getTextOptions(kind)),
+  };
+}
 
+function createLineLabelRules(paintName: PaintName): LabelRule[] {
+  const minzoom = LINE_LABEL_MIN_ZOOMS[paintName];
+  const symbolizer = new LineLabelSymbolizer({ ...getTextOptions('line'), offset: 4 });
+  return minzoom ? listSelectors(paintName).map((selector) => ({ ...selector, symbolizer, minzoom })) : [];
+}
+
+/** In order of priority. */
 export const LABEL_RULES: LabelRule[] = [
-  {
-    dataLayer: 'places',
-    symbolizer: new CenteredTextSymbolizer({
-      font: LABEL_FONT,
-      fill: colors.secondary,
-      stroke: colors.canvas,
-      width: 1.5,
-    }),
-  },
+  createPlaceRule('places', 'country'),
+  createPlaceRule('places', 'town'),
+  createPlaceRule('pois', 'peak'),
+  createPlaceRule('places', 'village'),
+  ...PAINT_NAMES.flatMap(createLineLabelRules),
 ];
