@@ -212,7 +212,7 @@ test('a drawing survives an expired session', async ({ rider, server, openWebPag
 
 test('a new rider starts on the bundled world map', async ({ rider, openWebPage }) => {
   const builder = await openWebPage('builder', rider.email);
-  await expect(builder.getByRole('link', { name: '© OpenStreetMap contributors' })).toBeVisible();
+  await expect(builder.getByText('Natural Earth')).toBeVisible();
   await inspectWebPage(builder, 'builder-empty');
 });
 

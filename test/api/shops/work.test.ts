@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { afterEach, beforeEach, expect, vi } from 'vitest';
+import { afterAll, beforeAll, expect, vi } from 'vitest';
 import { DAY_MS, MAX_SHOP_WORK_AGE_DAYS } from '@bikeskilog/core/api';
 import { buildWorkInput } from '../../support/shop';
 import { test } from './fixtures';
 
 const NOW = '2025-06-15T12:00:00Z';
 
-beforeEach(() => void vi.useFakeTimers({ toFake: ['Date'], now: new Date(NOW) }));
-afterEach(() => void vi.useRealTimers());
+beforeAll(() => void vi.useFakeTimers({ toFake: ['Date'], now: new Date(NOW) }));
+afterAll(() => void vi.useRealTimers());
 
 const getChainHours = async (owner, bike) => (await owner.part(bike.id, 'chain')).wearHours;
 const serviceChain = (shop, bike, fields = {}) =>

@@ -6,6 +6,7 @@ interface Question {
   message: string;
   action: string;
   cancel?: string;
+  destructive?: boolean;
 }
 
 type Confirm = (question: Question) => Promise<boolean>;
@@ -42,7 +43,7 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
           <form method="dialog" className="stack">
             <h2>{pending.title}</h2>
             <p className="secondary">{pending.message}</p>
-            <Button type="submit" value="confirm">
+            <Button type="submit" value="confirm" kind={pending.destructive ? 'destructive' : 'primary'}>
               {pending.action}
             </Button>
             <Button type="submit" kind="plain">

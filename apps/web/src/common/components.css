@@ -22,6 +22,12 @@
   background: var(--raised);
 }
 
+.button-destructive {
+  border-color: color-mix(in srgb, var(--due) 45%, transparent);
+  background: color-mix(in srgb, var(--due) 10%, transparent);
+  color: var(--due);
+}
+
 .button-plain {
   min-height: 44px;
   padding: 0 10px;

@@ -26,5 +26,6 @@ export function useConfirmDiscard(): () => Promise<boolean> {
   const unsavedIds = use(UnsavedIdsContext);
   const confirm = useConfirm();
   const question = { title: 'Discard your changes?', message: 'What you entered here has not been saved.' };
-  return async () => unsavedIds.size === 0 || confirm({ ...question, action: 'Discard', cancel: 'Keep editing' });
+  return async () =>
+    unsavedIds.size === 0 || confirm({ ...question, action: 'Discard', cancel: 'Keep editing', destructive: true });
 }

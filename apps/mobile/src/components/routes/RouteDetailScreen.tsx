@@ -50,7 +50,7 @@ function RouteDetail({ route }: { route: Route }) {
             <Stat label="Climb" {...format.height(climbM)} />
           )}
         </StatRow>
-        {climbM === null && <Hint>Points drawn by hand have no elevation.</Hint>}
+        {climbM === null && <Hint>Climb needs a GPX file’s elevations.</Hint>}
         <SendRouteSection routeId={route.id} />
       </ScrollView>
     </Screen>

@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
   block: { gap: space.md, padding: 14 },
   line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: space.lg },
   total: { alignItems: 'center', flexWrap: 'wrap' },
-  description: { flex: 1 },
+  description: { flex: 1, minWidth: 0 },
   price: { fontVariant: ['tabular-nums'] },
 });

@@ -12,14 +12,12 @@ import { mapColors } from '@bikeskilog/core/look';
 import {
   getPlaceKind,
   getStrokeScale,
-  LABEL_STYLES,
-  LINE_LABEL_MIN_ZOOMS,
   LINE_PAINTS,
   PAINTS,
   POLYGON_PAINTS,
-  type LabelKind,
   type Paint,
   type PaintName,
+  type PlaceKind,
 } from '@bikeskilog/core/tiles';
 
 /** For each source layer that uses `paintName`, a filter that selects its features. */
@@ -50,18 +48,23 @@ export const PAINT_RULES: PaintRule[] = PAINT_NAMES.flatMap((paintName) => {
   return listSelectors(paintName).map((selector) => ({ ...selector, symbolizer, minzoom: paint.minLevel }));
 });
 
-const getTextOptions = (kind: LabelKind) => ({
+const LABEL_SIZES_PX = { country: 12, town: 14, peak: 12, village: 12, line: 11 };
+const LABELED_PAINTS: PaintName[] = ['path', 'lift', 'river', 'majorRoad', 'minorRoad'];
+const MIN_LINE_LABEL_ZOOM = 15;
+
+const getTextOptions = (kind: keyof typeof LABEL_SIZES_PX) => ({
   labelProps: ['name:en', 'name'],
-  font: `600 ${LABEL_STYLES[kind].fontSize}px Barlow, sans-serif`,
-  fill: LABEL_STYLES[kind].color,
+  font: `600 ${LABEL_SIZES_PX[kind]}px Barlow, sans-serif`,
+  fill: kind === 'country' || kind === 'line' ? mapColors.minorLabel : mapColors.label,
   stroke: mapColors.ground,
   width: 1.5,
+  maxLineChars: 40,
 });
 
 /** A canvas does not wait for a font, so labels must not be laid out before this resolves. */
 export const loadLabelFont = () => document.fonts.load(getTextOptions('town').font);
 
-function createPlaceRule(dataLayer: string, kind: LabelKind): LabelRule {
+function createPlaceRule(dataLayer: string, kind: PlaceKind): LabelRule {
   const getMinZoom = (props: Record<string, unknown>) => Number(props.min_zoom) || 0;
   return {
     dataLayer,
@@ -73,9 +76,8 @@ function createPlaceRule(dataLayer: string, kind: LabelKind): LabelRule {
 }
 
 function createLineLabelRules(paintName: PaintName): LabelRule[] {
-  const minzoom = LINE_LABEL_MIN_ZOOMS[paintName];
   const symbolizer = new LineLabelSymbolizer({ ...getTextOptions('line'), offset: 4 });
-  return minzoom ? listSelectors(paintName).map((selector) => ({ ...selector, symbolizer, minzoom })) : [];
+  return listSelectors(paintName).map((selector) => ({ ...selector, symbolizer, minzoom: MIN_LINE_LABEL_ZOOM }));
 }
 
 /** In order of priority. */
@@ -84,5 +86,5 @@ export const LABEL_RULES: LabelRule[] = [
   createPlaceRule('places', 'town'),
   createPlaceRule('pois', 'peak'),
   createPlaceRule('places', 'village'),
-  ...PAINT_NAMES.flatMap(createLineLabelRules),
+  ...LABELED_PAINTS.flatMap(createLineLabelRules),
 ];
