@@ -35,7 +35,7 @@ async function describeShop(db: Db, shop: Shop): Promise<string> {
 
 const createStaffCommand = (name: string, description: string, changeStaff: typeof addStaff): OperatorCommand => ({
   name,
-  usage: `"NAME" EMAIL...: ${description}`,
+  usage: `"NAME" EMAIL...  ${description}`,
   async run(db, [shopName, ...emails]) {
     const shop = await getShopByName(db, parseName(shopName));
     await changeStaff(db, shop, parseEmails(emails));
@@ -46,17 +46,17 @@ const createStaffCommand = (name: string, description: string, changeStaff: type
 export const shopCommands: OperatorCommand[] = [
   {
     name: 'admit-shop',
-    usage: '"NAME" CURRENCY EMAIL...: admits a shop, with the currency of its estimates and its staff addresses',
+    usage: '"NAME" CURRENCY EMAIL...  Admits a shop, with the currency of its estimates and its staff addresses',
     async run(db, [name, currency, ...emails]) {
       const fields = { name: parseName(name), currency: parseArgument(currencyField, 'CURRENCY', currency) };
       return `Admitted ${await describeShop(db, await admitShop(db, fields, parseEmails(emails)))}`;
     },
   },
-  createStaffCommand('add-staff', 'gives these addresses access to the portal', addStaff),
-  createStaffCommand('remove-staff', 'ends their access immediately', removeStaff),
+  createStaffCommand('add-staff', 'Gives these addresses access to the portal', addStaff),
+  createStaffCommand('remove-staff', 'Ends the access of these addresses immediately', removeStaff),
   {
     name: 'remove-shop',
-    usage: '"NAME": removes a shop with its staff, links and pending estimates; its past work stays',
+    usage: '"NAME"  Removes a shop with its staff, links and pending estimates; its past work stays',
     async run(db, [name, ...extraArguments]) {
       // An unquoted "Alpine Cycles" would otherwise remove a shop named "Alpine".
       if (extraArguments.length > 0) throw new Error('Expected one NAME. Put quotes around a name with spaces.');
@@ -67,7 +67,7 @@ export const shopCommands: OperatorCommand[] = [
   },
   {
     name: 'list-shops',
-    usage: ': lists the shops with their staff',
+    usage: ' Lists the shops with their staff',
     async run(db) {
       const allShops = await db.select().from(shops).orderBy(shops.name);
       const lines = await Promise.all(allShops.map((shop) => describeShop(db, shop)));

@@ -55,7 +55,7 @@ export function WorkForm({ gear, kind, onPublished }: WorkFormProps) {
         <legend className="label">{labels.parts}</legend>
         {gear.parts.map((part) => (
           <label key={part.id}>
-            <input type="checkbox" value={part.id} {...form.register('partIds')} />
+            <input type="checkbox" value={part.id} {...form.register('partIds', { deps: 'note' })} />
             {partLabel(part)}
           </label>
         ))}

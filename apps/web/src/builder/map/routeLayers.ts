@@ -22,6 +22,7 @@ export function createHandle(position: LatLng, index: number, options: HandleOpt
     icon: divIcon({ className, iconSize: undefined }),
     draggable: true,
     keyboard: false,
+    zIndexOffset: index === 0 ? 1000 : 0,
   });
   const createMoveEdit = (): PointEdit => ({ type: 'move', index, point: toRoutePoint(handle.getLatLng()) });
   return handle
