@@ -1,10 +1,12 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { exportActivity, writeRouteFit, writeRouteGpx } from '@bikeskilog/core/export';
 import { readActivityFile, readRouteFile } from '@bikeskilog/core/files';
 import { decodeFitFile } from '@bikeskilog/core/fit';
 import FitParser from 'fit-file-parser';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { referencePath } from './reference';
 
 const { files } = JSON.parse(readFileSync(referencePath('corpus/rides.json'), 'utf8'));
@@ -87,8 +89,14 @@ function validateGpx(content) {
   return runTool('xmllint', ['--xpath', 'string(//*[local-name()="name"])', '-'], content).trim();
 }
 
-const convertFitWithGpsbabel = (content) =>
-  Buffer.from(runTool('gpsbabel', ['-i', 'garmin_fit', '-f', '-', '-o', 'gpx', '-F', '-'], content));
+/** gpsbabel reads FIT only from a file. */
+function convertFitWithGpsbabel(content) {
+  const directory = mkdtempSync(join(tmpdir(), 'bikeskilog-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const path = join(directory, 'export.fit');
+  writeFileSync(path, content);
+  return Buffer.from(runTool('gpsbabel', ['-i', 'garmin_fit', '-f', path, '-o', 'gpx', '-F', '-']));
+}
 
 describe.each([
   'ride-coros-dura-01.fit',

@@ -32,6 +32,11 @@ test.each(['barometer', 'gps'])('a 20-minute shuttle in 90 moving minutes leaves
   expect(totals).toMatchObject({ movingSec: 5400, pedaledSec: 4200, uplift: 'shuttle' });
 });
 
+test('a run with a long traverse is one descent', () => {
+  const { segments } = analyzeTrack(createTrack([CHAIRLIFT, DESCENT, LEVEL, DESCENT, LEVEL]), { sport: 'ski' });
+  expect(formatSegments(segments)).toEqual(['lift 0-300', 'descent 300-1500', 'pedaled 1500-2100']);
+});
+
 describe('a climb that is fast on average', () => {
   const FAST_CLIMB = { sec: 300, speedMps: 7, ascentMps: 0.3, turn: 2 };
   const STEEP_CLIMB = { sec: 120, speedMps: 4, ascentMps: 2, turn: 5 };

@@ -1,6 +1,6 @@
 import type { Flip } from '../api';
 import type { IndexRange, Measurement } from './columns';
-import { findSlopes } from './slopes';
+import { findLargestRise, findSlopes } from './slopes';
 import { findTimeRange } from './trim';
 import type { Segment, SegmentKind } from './types';
 import { findUplifts } from './uplifts';
@@ -24,6 +24,23 @@ function flattenLayers(layers: Segment[], lastIdx: number): Segment[] {
   return segments;
 }
 
+/** One range for each run that `runTrend` counts, from the start of its first slope to the end of its last. */
+function findRuns(measurement: Measurement): IndexRange[] {
+  const { direction } = measurement.runTrend;
+  const { runHeightM } = measurement.elevation;
+  const lastIdx = measurement.track.points.length - 1;
+  const runs: IndexRange[] = [];
+  let startIdx = 0;
+  for (let endIdx = 1; endIdx <= lastIdx; endIdx++) {
+    if (direction[endIdx] >= 0 || (endIdx < lastIdx && direction[endIdx + 1] < 0)) continue;
+    const fall = findLargestRise((i) => -runHeightM[i], { startIdx, endIdx });
+    const slopes = findSlopes(measurement, fall, -MIN_SLOPE_GRADE);
+    runs.push({ startIdx: (slopes.at(0) ?? fall).startIdx, endIdx: (slopes.at(-1) ?? fall).endIdx });
+    startIdx = endIdx + 1;
+  }
+  return runs;
+}
+
 /** Divides the whole track into segments. A climb and the level ground beside it are separate `pedaled` segments. */
 export function findSegments(measurement: Measurement, flips: readonly Flip[]): Segment[] {
   const { points } = measurement.track;
@@ -34,7 +51,10 @@ export function findSegments(measurement: Measurement, flips: readonly Flip[]): 
     endIdx: uplifts[upliftIdx]?.startIdx ?? lastIdx,
   }));
   const climbs = selfPoweredRanges.flatMap((range) => findSlopes(measurement, range, MIN_SLOPE_GRADE));
-  const descents = selfPoweredRanges.flatMap((range) => findSlopes(measurement, range, -MIN_SLOPE_GRADE));
+  const descents =
+    measurement.sport !== 'ride'
+      ? findRuns(measurement)
+      : selfPoweredRanges.flatMap((range) => findSlopes(measurement, range, -MIN_SLOPE_GRADE));
   const flipped = flips.flatMap((flip) => {
     const range = findTimeRange(points, flip);
     return range ? [{ ...range, kind: flip.kind }] : [];

@@ -53,3 +53,8 @@ test.each([
   for (const point of readPoints('ride-opentracks-phone-01.gpx')) liveTrack.addPoint(point);
   expect(Math.abs(liveTrack.getTotals()[field] / expected - 1)).toBeLessThan(tolerance);
 });
+
+test.each(days.filter(({ sport }) => sport !== 'ride'))('$name has one descent for each run', ({ points, sport }) => {
+  const { segments, totals } = analyzeTrack(buildTrack([points], 'gps'), { sport });
+  expect(segments.filter(({ kind }) => kind === 'descent')).toHaveLength(totals.runs);
+});
