@@ -8,11 +8,11 @@ import type { Rider } from '../support/rider';
 import { trackOfLegs } from '../support/tracks';
 import { chooseMenuItem, getFigure, getSegmentRow } from './support/activity';
 import { answer, devControl, dialog, expect, inspectScreen, pick, press, screen, test } from './support/fixtures';
+import { getMap } from './support/map';
 
 const START_AT = '2024-09-14T08:00:00Z';
 const HILL_RIDE = trackOfLegs(START_AT, [CLIMB, DESCENT]);
 
-const getMap = (page: Page) => screen(page).getByLabel(/^Map of this/);
 const getButton = (page: Page, name: string) => screen(page).getByRole('button', { name });
 
 async function openActivity(page: Page, rider: Rider, ...args: Parameters<Rider['addActivity']>) {

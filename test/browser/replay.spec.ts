@@ -4,6 +4,7 @@ import type { Rider } from '../support/rider';
 import { trackOfLegs, type Leg } from '../support/tracks';
 import { chooseMenuItem, dragAcross, getFigure, getSegmentRow } from './support/activity';
 import { devControl, expect, inspectScreen, press, screen, test } from './support/fixtures';
+import { dragMap, getCenter } from './support/map';
 
 const START_AT = '2024-09-14T08:00:00Z';
 /** One kilometer due east at −10%, so that the marker's x is proportional to replay time. */
@@ -26,11 +27,6 @@ async function openRideWithPausedClock(page: Page, rider: Rider, legs: Leg[]) {
   await page.clock.install();
   await openRide(page, rider, legs);
   await page.clock.pauseAt(Date.now() + 600_000);
-}
-
-async function getCenter(page: Page, testId: string) {
-  const box = await screen(page).getByTestId(testId).boundingBox();
-  return box ? { x: box.x + box.width / 2, y: box.y + box.height / 2 } : { x: NaN, y: NaN };
 }
 
 /** The marker's x as a percentage of the way from the start mark to the finish mark. */
@@ -129,7 +125,7 @@ test.describe('replay', { tag: '@replay' }, () => {
     await getFollowSwitch(page).click();
     await expect.poll(async () => (await getCenter(page, 'map-marker')).x).toBeCloseTo(195, -1);
 
-    await dragAcross(screen(page).getByLabel('Map of this ride'), 0.3, 0.6);
+    await dragMap(page, 100, 0);
     await expect(getFollowSwitch(page)).not.toBeChecked();
   });
 
