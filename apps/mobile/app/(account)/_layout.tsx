@@ -11,6 +11,9 @@ import { useSession } from '../../src/hooks/useSession';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
+/** The iOS back gesture is limited to the screen's edge, so it does not compete with map pans or chart scrubbing. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function SyncWatcher() {
   useKeepInSync();
   return null;
@@ -24,7 +27,7 @@ export default function AccountLayout() {
       <Provider store={account.store}>
         <RecordingProvider>
           <HealthProvider>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={SCREEN_OPTIONS} />
           </HealthProvider>
         </RecordingProvider>
         <SyncWatcher />

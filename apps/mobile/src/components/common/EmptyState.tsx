@@ -1,10 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '../../constants/theme';
-import { goBack } from '../../lib/navigation';
-import { Button } from './Button';
 import { IconTile, type IconName } from './Icon';
-import { Screen } from './Screen';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -29,22 +26,6 @@ export function EmptyState({ icon, title, message, tone, children }: PropsWithCh
       ) : null}
       <View style={styles.actions}>{children}</View>
     </View>
-  );
-}
-
-/** The screen for a record that has been deleted, perhaps on another phone. `what` is a noun such as "activity". */
-export function MissingScreen({ what }: { what: string }) {
-  return (
-    <Screen title="Not found">
-      <EmptyState
-        icon="map-marker-question-outline"
-        tone="secondary"
-        title={`This ${what} is not here`}
-        message="It may have been deleted."
-      >
-        <Button label="Go back" kind="secondary" onPress={goBack} />
-      </EmptyState>
-    </Screen>
   );
 }
 

@@ -6,6 +6,7 @@ export * from './EmptyState';
 export * from './Fields';
 export * from './Group';
 export * from './Icon';
+export * from './MissingScreen';
 export * from './NameForm';
 export * from './Notice';
 export * from './OptionSheet';

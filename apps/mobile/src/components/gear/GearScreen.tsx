@@ -30,7 +30,10 @@ function GearTotals({ gearWear }: { gearWear: GearWearWithRecords }) {
   return (
     <StatRow>
       <Stat label={isBike ? 'Ridden' : 'On snow'} {...formatHours(gearWear.totalHours, 1)} />
-      <Stat label={isBike ? 'Rides' : 'Snow days'} value={formatNumber(gearWear.activityCount)} />
+      <Stat
+        label={`${isBike ? 'Ride' : 'Snow day'}${gearWear.activityCount === 1 ? '' : 's'}`}
+        value={formatNumber(gearWear.activityCount)}
+      />
       <Stat label="Last service" value={lastService ? format.day(lastService.date, 'short') : 'None'} />
     </StatRow>
   );

@@ -14,7 +14,6 @@ import { hasMovement } from '../../../lib/replay/timeline';
 import { Notice, Screen, Section } from '../../common';
 import { TrailTimes } from '../../trails/TrailTimes';
 import { ActivityMap } from '../ActivityMap';
-import { EdgeSwipeOnly } from '../EdgeSwipeOnly';
 import { FigureGrid, FigureRow } from '../Figures';
 import { ReplayCard } from '../replay/ReplayCard';
 import { useReplay } from '../replay/useReplay';
@@ -79,7 +78,6 @@ export function ActivityScreen({ activity }: { activity: Activity }) {
       header={isFullScreen ? null : undefined}
       action={<ActivityMenu activity={activity} canTrim={canReplay} />}
     >
-      <EdgeSwipeOnly />
       {isMapped && (
         <View style={[styles.map, isFullScreen ? styles.fill : { height: mapHeight }]}>
           {track && analysis && (

@@ -16,7 +16,6 @@ import { editActivity } from '../../../store/writes/activities';
 import { Button, ButtonRow, Card, Screen, Text, useToast } from '../../common';
 import { ActivityMap } from '../ActivityMap';
 import { ProfileChart } from '../chart/ProfileChart';
-import { EdgeSwipeOnly } from '../EdgeSwipeOnly';
 import { FigureRow } from '../Figures';
 import { TrimHandles } from './TrimHandles';
 import { TrimStepper } from './TrimStepper';
@@ -68,7 +67,6 @@ export function TrimEditor({ activity, track, untrimmed }: TrimEditorProps) {
 
   return (
     <Screen bare title={`Trim ${SPORT_LABELS[activity.sport].toLowerCase()}`} footer={footer}>
-      <EdgeSwipeOnly />
       {activity.setting === 'outdoor' && (
         <ActivityMap
           label="Map of the part to keep"
