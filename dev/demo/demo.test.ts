@@ -37,6 +37,11 @@ test('each of the five named trails has a personal best', async () => {
   expect(efforts.filter(({ isPB }) => isPB)).toHaveLength(5);
 });
 
+test('the latest ride sets a personal best', async () => {
+  const efforts = await rider.must('GET', '/trail-efforts');
+  expect(efforts).toContainEqual(expect.objectContaining({ activityId: activities[0].id, isPB: true }));
+});
+
 test.each(['/suspension', '/routes'])('%s lists three records', async (path) => {
   expect(await rider.must('GET', path)).toHaveLength(3);
 });

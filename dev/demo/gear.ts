@@ -10,7 +10,7 @@ export async function seedGear(rider: Rider) {
       startingHours: 85,
     }),
     hardtail: await rider.addGear({
-      name: 'Hardtail',
+      name: 'Trail bike',
       brand: 'Talus',
       model: 'Steel 130',
       suspension: 'hardtail',

@@ -7,6 +7,8 @@ import type { Rider } from '../../test/support/rider';
 import type { DemoGear } from './gear';
 
 const SEASON_DAYS = 150;
+/** A track seed whose rider is faster than on any other day of the season, and so sets personal bests. */
+const FASTEST_SEED = 296;
 
 interface PlannedActivity {
   daysAgo: number;
@@ -14,10 +16,11 @@ interface PlannedActivity {
   /** Without gear and conditions, the activity is an import that waits to be confirmed. */
   gearKey?: keyof DemoGear;
   conditions?: Activity['conditions'];
+  seed?: number;
 }
 
 const FEATURED_DAYS: PlannedActivity[] = [
-  { daysAgo: 1, kind: 'bikePark', gearKey: 'enduro', conditions: 'hero' },
+  { daysAgo: 1, kind: 'bikePark', gearKey: 'enduro', conditions: 'hero', seed: FASTEST_SEED },
   { daysAgo: 3, kind: 'snow' },
   { daysAgo: 6, kind: 'shuttle', gearKey: 'enduro', conditions: 'dry' },
   { daysAgo: 10, kind: 'snow', gearKey: 'skis', conditions: 'powder' },
@@ -46,7 +49,7 @@ function planSeason(random: Random): PlannedActivity[] {
 export async function seedSeason(rider: Rider, gear: DemoGear, nowMs: number): Promise<Activity[]> {
   const random = seededRandom(1);
   const activities = [];
-  for (const { daysAgo, kind, gearKey, conditions } of planSeason(random)) {
+  for (const { daysAgo, kind, gearKey, conditions, seed = daysAgo } of planSeason(random)) {
     const startMs = addMinutes(startOfDay(subDays(nowMs, daysAgo)), random.int(9 * 60, 13 * 60)).getTime();
     const origin = gearKey
       ? { gearId: gear[gearKey].id, conditions }
@@ -56,7 +59,7 @@ export async function seedSeason(rider: Rider, gear: DemoGear, nowMs: number): P
       sport: kind === 'snow' ? 'ski' : 'ride',
       utcOffsetMin: deviceUtcOffsetMin(startMs),
     } as const;
-    activities.push(await rider.addActivity(fields, createDemoTrack(kind, startMs, daysAgo)));
+    activities.push(await rider.addActivity(fields, createDemoTrack(kind, startMs, seed)));
   }
   return activities;
 }

@@ -1,9 +1,11 @@
-import { colors } from '@bikeskilog/core/look';
+import { colors, mapColors } from '@bikeskilog/core/look';
 import { createDemoTrack } from '../standIns/demoMountain';
 import { createSampleTile } from '../support/sampleTiles';
 import { trackOfLegs } from '../support/tracks';
+import { getSegmentRow } from './support/activity';
 import { devControl, expect, inspectScreen, press, screen, test } from './support/fixtures';
 import { getCenter, getMapPart, openTrackMap, waitForTiles } from './support/map';
+import { startRecording } from './support/recording';
 
 const START_MS = Date.parse('2024-09-14T08:00:00Z');
 const EASTWARD = { sec: 400, speedMps: 5, heading: 90 };
@@ -40,6 +42,17 @@ test.describe('the demo mountain', () => {
     await expect(getMapPart(page, 'uplift').first()).toHaveAttribute('stroke-dasharray');
   });
 
+  test('brings a chosen descent forward and dims the rest', async ({ page }) => {
+    await getSegmentRow(page, 'Descent 1').click();
+    const getStrokes = (lines) =>
+      lines.evaluateAll((paths) => [...new Set(paths.map((path) => path.getAttribute('stroke')))]);
+    await expect
+      .poll(() => getStrokes(getMapPart(page, 'highlight').getByTestId('map-ridden')))
+      .toEqual([colors.track]);
+    expect(await getStrokes(getMapPart(page, 'ridden'))).toEqual([mapColors.dimmedTrack, colors.track]);
+    await inspectScreen(page, 'map-highlight');
+  });
+
   test('is overzoomed past its last level', async ({ page }) => {
     for (let step = 0; step < 3; step++) await press(page, 'Zoom in');
     await expect(getMapPart(page, 'scale')).toHaveText('50 m');
@@ -74,6 +87,14 @@ test.describe('without detailed tiles', () => {
 });
 
 test.describe('unusual tracks', () => {
+  test('a recording without a fix says that it is waiting', async ({ page, rider }) => {
+    await rider.addGear();
+    await page.goto('/');
+    await startRecording(page);
+    await expect(screen(page).getByTestId('map')).toContainText('Waiting for GPS');
+    await inspectScreen(page, 'map-waiting');
+  });
+
   test('one point is a start mark at street scale', async ({ page, rider }) => {
     await openTrackMap(page, rider, trackOfLegs(START_MS, []));
     await expect(getMapPart(page, 'start')).toBeInViewport();

@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     lineHeight: LINE_HEIGHT,
     textAlign: 'center',
     textShadowColor: mapColors.ground,
+    textShadowOffset: { width: 0, height: 0 },
     textShadowRadius: 3,
   },
 });

@@ -36,17 +36,7 @@ interface MapViewProps extends Pick<
 }
 
 export function MapView(props: MapViewProps) {
-  const {
-    label,
-    size,
-    chunks,
-    livePosition,
-    cursor = NO_CURSOR,
-    follow = false,
-    onPan,
-    onPickPoint,
-    fullScreen,
-  } = props;
+  const { label, size, chunks, livePosition, cursor = NO_CURSOR, onPan, onPickPoint, fullScreen } = props;
   const { startIdx, endIdx } = props.highlight ?? {};
   const highlightChunks = useMemo(
     () => (startIdx === undefined || endIdx === undefined ? [] : sliceChunks(chunks, { startIdx, endIdx })),
@@ -75,6 +65,7 @@ export function MapView(props: MapViewProps) {
     return cursor.subscribe(updateMarker);
   }, [camera, cursor, chunks, livePosition]);
 
+  const follow = hasCursor && props.follow === true;
   const subjectKey = isLive ? 'live' : JSON.stringify(subject);
   const { isAdjusted, markPanned, markZoomed, recenter } = useFraming(camera, { home, subjectKey, isLive, follow });
 

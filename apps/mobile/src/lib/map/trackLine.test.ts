@@ -30,6 +30,15 @@ test('a new point rebuilds only the last chunk', () => {
   expect(getChunks(601).map((chunk, index) => chunk === before[index])).toEqual([true, true, false]);
 });
 
+test('a spike that the recorder removes is no longer drawn', () => {
+  const [first, second, third] = createPoints(3);
+  const points = [first, { lat: 40, lon: 0 }, second];
+  const getChunks = createLineChunker(points);
+  getChunks(3);
+  points.splice(1, 2, second, third);
+  expect(getChunks(3)).toEqual(createChunks(3));
+});
+
 test('an unchanged line returns the same list', () => {
   const getChunks = createLineChunker(createPoints(10));
   expect(getChunks(10, [4])).toBe(getChunks(10, [4]));

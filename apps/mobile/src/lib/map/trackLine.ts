@@ -10,6 +10,7 @@ export interface IndexRange {
 
 export interface Vertex extends Point {
   index: number;
+  source: LatLon;
 }
 
 /** An immutable, unbroken section of the line in world coordinates. Adjacent chunks share an end vertex. */
@@ -57,8 +58,8 @@ const createChunk = (vertices: Vertex[], isUplift: boolean): Chunk => ({
 });
 
 /**
- * Returns a function that splits the first `count` of `points` into chunks. `points` may grow between calls. Unchanged
- * chunks keep their identity, and so does the list if none changed.
+ * Returns a function that splits the first `count` of `points` into chunks. Between calls, `points` may grow and its
+ * last points may be removed or replaced. Unchanged chunks keep their identity, and so does the list if none changed.
  */
 export function createLineChunker(points: readonly LatLon[]) {
   const vertices: Vertex[] = [];
@@ -66,14 +67,17 @@ export function createLineChunker(points: readonly LatLon[]) {
 
   return (count: number, breaks: readonly number[] = [], uplifts: readonly IndexRange[] = []): Chunk[] => {
     const pointCount = Math.min(count, points.length);
+    while (vertices.length > 0 && vertices[vertices.length - 1].source !== points[vertices.length - 1]) vertices.pop();
     for (let index = vertices.length; index < pointCount; index++) {
       const { x, y } = projectNear(points[index], vertices.at(-1));
-      vertices.push({ x, y, index });
+      vertices.push({ x, y, index, source: points[index] });
     }
     const nextChunks = listChunkRanges(pointCount, breaks, uplifts).map(({ startIdx, endIdx, isUplift }, index) => {
       const previous: Chunk | undefined = chunks[index];
       const isUnchanged =
-        previous?.startIdx === startIdx && previous.endIdx === endIdx && previous.isUplift === isUplift;
+        previous?.startIdx === startIdx &&
+        previous.vertices.at(-1) === vertices[endIdx] &&
+        previous.isUplift === isUplift;
       return isUnchanged ? previous : createChunk(vertices.slice(startIdx, endIdx + 1), isUplift);
     });
     if (nextChunks.length !== chunks.length || nextChunks.some((chunk, index) => chunk !== chunks[index])) {
