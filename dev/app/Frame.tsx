@@ -1,4 +1,4 @@
-import { Children, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Fragment, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { colors, fonts } from '@bikeskilog/mobile/src/constants/theme';
 
 const CSS = `
@@ -38,7 +38,9 @@ export function createFrame(panels: ReactNode[]) {
         </button>
         <aside className="dev-controls" data-open={open}>
           <h2>Dev controls</h2>
-          {Children.toArray(panels)}
+          {panels.map((panel, index) => (
+            <Fragment key={index}>{panel}</Fragment>
+          ))}
         </aside>
       </div>
     );
