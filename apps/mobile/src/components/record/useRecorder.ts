@@ -3,6 +3,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
+import { makeProgressMonotonic } from '../../lib/recording/monotonicProgress';
 import type { RecordingProgress } from '../../lib/recording/recording';
 
 /** The signed-in account's recording. It changes with commands and errors, not with each fix. */
@@ -26,7 +27,7 @@ export function useRecordingProgress(isVisible = true): RecordingProgress | null
     if (!isSubscribed) return;
     function readProgress() {
       const current = progress.get();
-      if (current) setLatest(current);
+      if (current) setLatest((previous) => makeProgressMonotonic(previous, current));
     }
     readProgress();
     return progress.subscribe(readProgress);
