@@ -24,7 +24,7 @@ export async function storeTrailEfforts(
 ): Promise<void> {
   if (!isTimedOnTrails(activity)) return;
   const track = decodeTrack(blob);
-  const nearbyTrails = await indexRideAndFindTrails(account, activity.id, computeSearchBoxes(track.points));
+  const nearbyTrails = await indexRideAndFindTrails(account, activity, computeSearchBoxes(track.points));
   const efforts = nearbyTrails.length === 0 ? [] : findTrailEfforts(activity.id, track, segments, nearbyTrails);
 
   const staleIds = subtractEfforts(storedEfforts, efforts).map((effort) => effort.id);

@@ -2,6 +2,7 @@ import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { decodePolyline, type LatLon } from '@bikeskilog/core/geo';
 import { mergeBoxes, type SearchBox } from '@bikeskilog/core/trails';
 import { oneOf, type Account } from '../account/account';
+import type { Row } from '../account/collections';
 import type { Db } from '../db/connect';
 import { rideBounds, trails } from './tables';
 
@@ -17,17 +18,17 @@ export function getEndpointColumns(polyline: string) {
 /** Matches the shared trails and the private trails of `account`. */
 export const isTrailVisibleTo = (account: Account): SQL => or(isNull(trails.userId), account.owns(trails))!;
 
-/** Stores the bounds of ride `activityId`, and returns the visible trails that start and end inside its `boxes`. */
-export function indexRideAndFindTrails(account: Account, activityId: string, boxes: SearchBox[]) {
+/** Stores the bounds of `ride`, and returns the visible trails that start and end inside its `boxes`. */
+export function indexRideAndFindTrails(account: Account, ride: Row<'activities'>, boxes: SearchBox[]) {
   const { db, userId } = account;
   const bounds = formatBox(boxes.reduce(mergeBoxes));
-  const upsertBounds = db
+  const insertBounds = db
     .insert(rideBounds)
-    .values({ activityId, userId, bounds })
-    .onConflictDoUpdate({ target: rideBounds.activityId, set: { bounds } });
+    .values({ trackId: ride.trackRef!, activityId: ride.id, userId, bounds })
+    .onConflictDoNothing();
   const anyBox = sql`any(${sql.param(boxes.map(formatBox))}::text[]::box[])`;
   return db
-    .with(db.$with('stored_bounds').as(upsertBounds))
+    .with(db.$with('stored_bounds').as(insertBounds))
     .select({ id: trails.id, polyline: trails.polyline })
     .from(trails)
     .where(

@@ -1,15 +1,10 @@
 import { boolean, customType, doublePrecision, index, integer, pgTable, point, text } from 'drizzle-orm/pg-core';
 import { ownedColumns, ownerColumn, users } from '../account/tables';
-import { activities } from '../activities/tables';
+import { activities, tracks } from '../activities/tables';
 import { instant } from '../db/columns';
 
 /** Built-in geometric types hold longitude as x and latitude as y. GiST indexes them without an extension. */
 const box = customType<{ data: string }>({ dataType: () => 'box' });
-
-const activityColumn = () =>
-  text()
-    .notNull()
-    .references(() => activities.id, { onDelete: 'cascade' });
 
 export const trails = pgTable(
   'trails',
@@ -36,16 +31,25 @@ export const trailEfforts = pgTable(
     trailId: text()
       .notNull()
       .references(() => trails.id, { onDelete: 'cascade' }),
-    activityId: activityColumn(),
+    activityId: text()
+      .notNull()
+      .references(() => activities.id, { onDelete: 'cascade' }),
     startAt: instant().notNull(),
     elapsedSec: integer().notNull(),
   },
   (table) => [index().on(table.userId), index().on(table.trailId, table.userId), index().on(table.activityId)],
 );
 
-/** The bounding box of each outdoor ride, so that a new trail is matched only against the rides around it. */
+/** The bounding box of each outdoor ride's track, so that a new trail is matched only against rides around it. */
 export const rideBounds = pgTable(
   'ride_bounds',
-  { activityId: activityColumn().primaryKey(), userId: ownerColumn(), bounds: box().notNull() },
+  {
+    trackId: text()
+      .primaryKey()
+      .references(() => tracks.id, { onDelete: 'cascade' }),
+    activityId: text().notNull(),
+    userId: ownerColumn(),
+    bounds: box().notNull(),
+  },
   (table) => [index().on(table.userId), index().using('gist', table.bounds)],
 );

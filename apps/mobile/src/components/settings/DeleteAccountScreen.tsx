@@ -63,7 +63,7 @@ export function DeleteAccountScreen() {
         icon="tray-arrow-down"
         tone="action"
         title="Download all rides first"
-        detail="Keep a zip of FIT files that other apps can open."
+        detail="FIT files that other apps can open"
         onPress={() => router.push('/settings/export')}
       />
       <Section title="What is deleted">

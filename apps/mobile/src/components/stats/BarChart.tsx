@@ -8,8 +8,8 @@ import type { PeriodStats, TotalsBySport } from '@bikeskilog/core/stats';
 import { colors, fonts, space, type Tone } from '../../constants/theme';
 import { Text } from '../common';
 
-const CHART_HEIGHT = 124;
-const MARGIN = { top: 8, bottom: 20, left: 42 };
+const CHART_HEIGHT = 148;
+const MARGIN = { top: 8, bottom: 20, left: 46 };
 const TICK_COUNT = 3;
 /** With more bars than this, only every seventh has a label. */
 const MAX_LABELED_BARS = 12;

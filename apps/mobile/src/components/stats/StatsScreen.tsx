@@ -81,7 +81,7 @@ export function StatsScreen() {
           <EmptyState
             icon="chart-bar"
             title={isCurrent ? `Nothing yet this ${kind}` : `Nothing in this ${kind}`}
-            message="Your rides and confirmed snow days add up here."
+            message="Your rides and snow days add up here."
           >
             {isCurrent && <Button label="Record an activity" onPress={() => router.navigate('/record')} />}
           </EmptyState>

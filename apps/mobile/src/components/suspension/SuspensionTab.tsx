@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import type { Gear, SuspensionSetup } from '@bikeskilog/core/api';
 import { deviceDay } from '@bikeskilog/core/format';
+import { space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useAccount';
-import { Button, Chip, EmptyState, Group, Icon, Row, Section, Text } from '../common';
+import { Button, Chip, EmptyState, Group, Row, Section, Text } from '../common';
 import { StatGrid } from '../common/StatGrid';
 import { SyncChip } from '../sync/SyncChip';
 import { formatSetting, formatSetupSummary, listSettings, SETTINGS } from './settings';
@@ -11,24 +12,14 @@ import { useSetups } from './useSetups';
 
 function SetupRow({ setup, gear, isCurrent }: { setup: SuspensionSetup; gear: Gear; isCurrent?: boolean }) {
   const format = useFormat();
-  const trailing = (
-    <>
-      {isCurrent && <Chip label="Current" tone="action" />}
-      <Icon name="chevron-right" tone="secondary" />
-    </>
-  );
   return (
-    <Row
-      testID="setup-row"
-      title={setup.label}
-      detail={format.day(deviceDay(setup.createdAt))}
-      trailing={trailing}
-      onPress={() => router.push(`/suspension/${setup.id}`)}
-    >
-      {!isCurrent && <Text kind="detail">{formatSetupSummary(setup, gear)}</Text>}
-      <View style={styles.chips}>
+    <Row testID="setup-row" title={setup.label} onPress={() => router.push(`/suspension/${setup.id}`)}>
+      <View style={styles.status}>
+        <Text kind="detail">{format.day(deviceDay(setup.createdAt))}</Text>
+        {isCurrent && <Chip label="Current" tone="action" />}
         <SyncChip id={setup.id} />
       </View>
+      {!isCurrent && <Text kind="detail">{formatSetupSummary(setup, gear)}</Text>}
     </Row>
   );
 }
@@ -83,6 +74,6 @@ export function SuspensionTab({ gear }: { gear: Gear }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row' },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
   values: { padding: 14 },
 });

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isCounted } from '@bikeskilog/core/activity';
 import { formatStopwatch } from '@bikeskilog/core/format';
 import { space } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAccount';
 import { selectPersonalBests, type EffortDetails } from '../../store/trailSelectors';
 import { Icon, Row, Text } from '../common';
+
+/** Below this width, at normal text size, the time and its comparison leave too little room for the title. */
+const MIN_INLINE_WIDTH = 360;
 
 function EffortComparison({ effort }: { effort: EffortDetails }) {
   const best = useAppSelector(selectPersonalBests).get(effort.trailId);
@@ -28,8 +31,9 @@ interface EffortRowProps {
 }
 
 export function EffortRow({ effort, ...row }: EffortRowProps) {
+  const { width, fontScale } = useWindowDimensions();
   const result = (
-    <View style={styles.result}>
+    <View style={width / fontScale < MIN_INLINE_WIDTH ? styles.stacked : styles.inline}>
       <EffortComparison effort={effort} />
       <Text kind="smallFigure">{formatStopwatch(effort.elapsedSec)}</Text>
     </View>
@@ -38,13 +42,7 @@ export function EffortRow({ effort, ...row }: EffortRowProps) {
 }
 
 const styles = StyleSheet.create({
-  result: {
-    maxWidth: '55%',
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: space.md,
-  },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
   best: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -8,7 +8,7 @@ import { selectTrailSummaries } from '../../store/trailSelectors';
 import { Button, EmptyState, GroupItem, Hint, Row, Screen, Text } from '../common';
 import { WhenLoaded } from '../sync/WhenLoaded';
 
-const TITLE = 'Trail times';
+const TITLE = 'Trail Times';
 
 export function TrailsScreen() {
   const format = useFormat();

@@ -295,7 +295,8 @@ CREATE TABLE "suspension_setups" (
 );
 --> statement-breakpoint
 CREATE TABLE "ride_bounds" (
-	"activity_id" text PRIMARY KEY NOT NULL,
+	"track_id" text PRIMARY KEY NOT NULL,
+	"activity_id" text NOT NULL,
 	"user_id" text NOT NULL,
 	"bounds" "box" NOT NULL
 );
@@ -353,7 +354,7 @@ ALTER TABLE "shop_links" ADD CONSTRAINT "shop_links_shop_id_shops_id_fk" FOREIGN
 ALTER TABLE "shop_staff" ADD CONSTRAINT "shop_staff_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspension_setups" ADD CONSTRAINT "suspension_setups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suspension_setups" ADD CONSTRAINT "suspension_setups_gear_id_gear_id_fk" FOREIGN KEY ("gear_id") REFERENCES "public"."gear"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "ride_bounds" ADD CONSTRAINT "ride_bounds_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ride_bounds" ADD CONSTRAINT "ride_bounds_track_id_tracks_id_fk" FOREIGN KEY ("track_id") REFERENCES "public"."tracks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ride_bounds" ADD CONSTRAINT "ride_bounds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trail_efforts" ADD CONSTRAINT "trail_efforts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trail_efforts" ADD CONSTRAINT "trail_efforts_trail_id_trails_id_fk" FOREIGN KEY ("trail_id") REFERENCES "public"."trails"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -6,7 +6,9 @@ const BAD_INDEXING: Diagnosis = {
     'Check that the rear axle and the derailleur’s mounting bolt are tight.',
     'If shifts to larger cogs are slow, turn the barrel adjuster out a quarter turn at a time. For smaller cogs, turn it in. Electronic gears have a trim mode for this.',
     'Set the gap between the upper pulley and the largest cog as the maker describes.',
+    'If no setting works in every gear, check the chain for wear and the hanger for a bend.',
   ],
+  trackedParts: ['chain'],
   otherParts: ['Rear derailleur'],
   otherSettings: ['Cable tension', 'B-screw gap'],
 };
@@ -38,9 +40,10 @@ const SKIPPING_CHAIN: Question = {
         title: 'The chainring or the freehub is slipping',
         hazard: 'failure',
         steps: [
-          'Replace the chainring if its teeth are hooked or pointed.',
+          'If the chainring’s teeth are hooked or pointed, replace it along with the chain.',
           'If the cranks lurch with a bang while the chain stays seated, the freehub is slipping. Clean it, and replace worn pawls, springs or ratchets.',
         ],
+        trackedParts: ['chain'],
         otherParts: ['Chainring', 'Freehub'],
       },
     },

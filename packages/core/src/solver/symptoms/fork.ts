@@ -9,10 +9,12 @@ const HARSH_FORK: Question = {
   yes: {
     title: 'The spring is too firm',
     steps: [
+      'If the lowers are due a service, do that first. Dry seals make the sag read too low.',
       'Let out 5 psi at a time until sag is 15 to 20%. A coil fork needs less preload or a softer spring.',
       'Compress the fork a few times after each change so that its air chambers equalize, then measure again.',
       'Less pressure slows the return, so you may want a click less rebound damping.',
     ],
+    trackedParts: ['forkLowerService'],
     setupSettings: ['forkPsi', 'sagPct'],
   },
   no: {
@@ -37,6 +39,7 @@ const HARSH_FORK: Question = {
           'Ride the same stretch again, and repeat until the fork stays high in its travel.',
           'Go back a click if the front wheel starts to bounce.',
         ],
+        trackedParts: ['forkLowerService'],
         setupSettings: ['reboundClicks'],
       },
       no: {
@@ -46,6 +49,7 @@ const HARSH_FORK: Question = {
           'Try 1 to 2 psi less in the front tire, staying within the range on its sidewall.',
           'Change one thing at a time and ride the same stretch to compare.',
         ],
+        trackedParts: ['forkLowerService'],
         setupSettings: ['compressionClicks'],
         otherSettings: ['Front tire pressure'],
       },
