@@ -1,7 +1,7 @@
 import type { LatLon } from '../geo';
 import type { IndexRange } from '../track/columns';
 import { MATCH_RADIUS_M } from './geometry';
-import type { StepIndex } from './stepIndex';
+import { findNearbySteps, type TrackLine } from './proximity';
 
 /** Returns the index of the first element of `sorted` that is greater than `value`. */
 function findUpperBound(sorted: readonly number[], value: number): number {
@@ -20,12 +20,12 @@ function findUpperBound(sorted: readonly number[], value: number): number {
  *
  * This is the longest non-decreasing subsequence of step indexes, with at most one step for each sample.
  */
-export function measureCoverage(index: StepIndex, range: IndexRange, samples: readonly LatLon[]): number {
+export function measureCoverage(track: TrackLine, range: IndexRange, samples: readonly LatLon[]): number {
   /** Element n is the earliest step by which n + 1 samples are covered. */
   const earliestSteps: number[] = [];
   for (const sample of samples) {
     // In descending order, two steps near the same sample cannot extend each other.
-    for (const { stepIdx } of index.findSteps(sample, MATCH_RADIUS_M, range).reverse()) {
+    for (const { stepIdx } of findNearbySteps(track, range, sample, MATCH_RADIUS_M).reverse()) {
       earliestSteps[findUpperBound(earliestSteps, stepIdx)] = stepIdx;
     }
   }

@@ -1,8 +1,7 @@
 import { distanceM, lonStep, RADIANS, type LatLon } from '../geo';
-import type { TrackPoint } from '../track';
 import type { IndexRange } from '../track/columns';
 import { MATCH_RADIUS_M } from './geometry';
-import type { StepIndex } from './stepIndex';
+import { findNearbySteps, type TrackLine } from './proximity';
 
 /** A visit to a trail's endpoint lasts until the track leaves this radius, so jitter cannot split it in two. */
 export const VISIT_RADIUS_M = 40;
@@ -12,13 +11,6 @@ const MIN_APPROACH_MPS = 0.3;
 const BEARING_RADIUS_M = 10;
 
 type Endpoint = 'start' | 'end';
-
-export interface IndexedTrack {
-  points: readonly TrackPoint[];
-  /** The distance along the track at each point. */
-  distances: Float64Array;
-  index: StepIndex;
-}
 
 /** The moment at which a track passes an endpoint of a trail. */
 export interface Crossing {
@@ -51,11 +43,12 @@ function locateEndpoint(line: readonly LatLon[], endpoint: Endpoint) {
  * left outside the trail. So the start is crossed when the rider last leaves it, and the end on first reaching it.
  */
 export function findCrossings(
-  { points, distances, index }: IndexedTrack,
+  track: TrackLine,
   range: IndexRange,
   line: readonly LatLon[],
   endpoint: Endpoint,
 ): Crossing[] {
+  const { points, distances } = track;
   const { position, bearing } = locateEndpoint(line, endpoint);
   const isBackward = (stepIdx: number) => Math.cos(getBearing(points[stepIdx], points[stepIdx + 1]) - bearing) < 0;
   const timeWeight = endpoint === 'start' ? -MIN_APPROACH_MPS : MIN_APPROACH_MPS;
@@ -65,7 +58,7 @@ export function findCrossings(
   const bestByVisit = new Map<number, Crossing>();
   let visitNumber = 0;
   let previousStepIdx = -Infinity;
-  for (const { stepIdx, fraction, offsetM } of index.findSteps(position, VISIT_RADIUS_M, range)) {
+  for (const { stepIdx, fraction, offsetM } of findNearbySteps(track, range, position, VISIT_RADIUS_M)) {
     if (stepIdx > previousStepIdx + 1) visitNumber++;
     previousStepIdx = stepIdx;
     if (offsetM > MATCH_RADIUS_M) continue;

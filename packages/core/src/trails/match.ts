@@ -3,9 +3,9 @@ import { isUplift, type Segment, type Track } from '../track';
 import type { IndexRange } from '../track/columns';
 import { MAX_GAP_SEC, MAX_SPEED_MPS } from '../track/steps';
 import { measureCoverage } from './coverage';
-import { findCrossings, VISIT_RADIUS_M, type Crossing, type IndexedTrack } from './crossings';
+import { findCrossings, VISIT_RADIUS_M, type Crossing } from './crossings';
 import { accumulateDistances, MATCH_RADIUS_M, measureLine, sampleLine } from './geometry';
-import { createStepIndex } from './stepIndex';
+import type { TrackLine } from './proximity';
 
 const MIN_COVERAGE = 0.9;
 const SAMPLE_SPACING_M = 5;
@@ -47,7 +47,8 @@ function findRiddenRanges(
   return ranges;
 }
 
-function findCandidates(track: IndexedTrack, range: IndexRange, line: readonly LatLon[]): Candidate[] {
+/** Returns at most one candidate for each crossing of the start. */
+function findCandidates(track: TrackLine, range: IndexRange, line: readonly LatLon[]): Candidate[] {
   const starts = findCrossings(track, range, line, 'start');
   const ends = findCrossings(track, range, line, 'end');
   if (starts.length === 0 || ends.length === 0) return [];
@@ -60,19 +61,20 @@ function findCandidates(track: IndexedTrack, range: IndexRange, line: readonly L
   const hasRestart = (start: Crossing, end: Crossing) =>
     starts.some(({ trackM }) => trackM > start.trackM + restartAfterM && trackM < end.trackM - 2 * VISIT_RADIUS_M);
 
-  const candidates: Candidate[] = [];
-  for (const start of starts) {
+  function findBestEnd(start: Crossing): Candidate | undefined {
+    let best: Candidate | undefined;
     const laterEnds = ends.filter(({ trackM }) => trackM - start.trackM >= MIN_LENGTH_RATIO * lengthM);
     for (const end of laterEnds.slice(0, MAX_ENDS_PER_START)) {
-      if (hasRestart(start, end)) break;
-      const coverage = measureCoverage(track.index, { startIdx: start.stepIdx, endIdx: end.stepIdx + 1 }, samples);
-      if (coverage < MIN_COVERAGE) continue;
-      const missedM = (1 - coverage) * lengthM + start.offsetM + end.offsetM;
-      const costM = missedM + EXTRA_DISTANCE_WEIGHT * (end.trackM - start.trackM);
-      candidates.push({ startSec: start.timeSec, endSec: end.timeSec, costM });
+      const minCostM = start.offsetM + end.offsetM + EXTRA_DISTANCE_WEIGHT * (end.trackM - start.trackM);
+      const bestCostM = best?.costM ?? Infinity;
+      if (minCostM >= bestCostM || hasRestart(start, end)) continue;
+      const coverage = measureCoverage(track, { startIdx: start.stepIdx, endIdx: end.stepIdx + 1 }, samples);
+      const costM = minCostM + (1 - coverage) * lengthM;
+      if (coverage >= MIN_COVERAGE && costM < bestCostM) best = { startSec: start.timeSec, endSec: end.timeSec, costM };
     }
+    return best;
   }
-  return candidates;
+  return starts.flatMap((start) => findBestEnd(start) ?? []);
 }
 
 /** Consecutive laps of a loop can overlap by a few seconds, so only a large overlap means the same lap. */
@@ -90,7 +92,7 @@ function selectBestPerLap(candidates: Candidate[]): Traversal[] {
 }
 
 /**
- * Indexes `track` once and returns a function that finds its traversals of a trail's `line`, in time order. A
+ * Measures `track` once and returns a function that finds its traversals of a trail's `line`, in time order. A
  * traversal enters at the start, exits at the end, and passes within 25 m of at least 90% of the line in between.
  */
 export function createTrailMatcher(
@@ -100,7 +102,5 @@ export function createTrailMatcher(
   const { points } = track;
   const distances = accumulateDistances(points);
   const ranges = findRiddenRanges(track, segments, distances);
-  if (ranges.length === 0) return () => [];
-  const indexedTrack = { points, distances, index: createStepIndex(points) };
-  return (line) => ranges.flatMap((range) => selectBestPerLap(findCandidates(indexedTrack, range, line)));
+  return (line) => ranges.flatMap((range) => selectBestPerLap(findCandidates({ points, distances }, range, line)));
 }
