@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { countOf } from '@bikeskilog/core/format';
 import { addPeriods, getPeriod, summarizePeriod, type PeriodKind } from '@bikeskilog/core/stats';
-import { useAccount, useAppSelector } from '../../hooks/useAccount';
+import { useAppSelector } from '../../hooks/useAccount';
 import { useRefresh } from '../../hooks/useRefresh';
 import { selectStatsIndex, selectUnconfirmedSnowDays } from '../../store/statsSelectors';
 import { Button, EmptyState, Notice, Screen, Segmented } from '../common';
