@@ -3,6 +3,7 @@ import {
   GeomType,
   LineLabelSymbolizer,
   LineSymbolizer,
+  Padding,
   PolygonSymbolizer,
   type Filter,
   type LabelRule,
@@ -49,6 +50,7 @@ export const PAINT_RULES: PaintRule[] = PAINT_NAMES.flatMap((paintName) => {
 });
 
 const LABEL_SIZES_PX = { country: 12, town: 14, peak: 12, village: 12, line: 11 };
+const LABEL_PADDING_PX = 10;
 const LABELED_PAINTS: PaintName[] = ['path', 'lift', 'river', 'majorRoad', 'minorRoad'];
 const MIN_LINE_LABEL_ZOOM = 15;
 
@@ -71,7 +73,7 @@ function createPlaceRule(dataLayer: string, kind: PlaceKind): LabelRule {
     filter: (zoom, { props }) =>
       zoom >= getMinZoom(props) && getPlaceKind(dataLayer, props as Record<string, string>) === kind,
     sort: (a, b) => getMinZoom(a) - getMinZoom(b),
-    symbolizer: new CenteredTextSymbolizer(getTextOptions(kind)),
+    symbolizer: new Padding(LABEL_PADDING_PX, new CenteredTextSymbolizer(getTextOptions(kind))),
   };
 }
 
