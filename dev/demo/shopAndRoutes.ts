@@ -1,6 +1,9 @@
+import { eq } from 'drizzle-orm';
 import { DAY_MS, type GearReply } from '@bikeskilog/core/api';
 import { encodeRoutePoints, type RoutePoint } from '@bikeskilog/core/route';
 import { standardPartId } from '@bikeskilog/core/wear';
+import { removeShop } from '@bikeskilog/server/shops/registry';
+import { shops } from '@bikeskilog/server/shops/tables';
 import type { Rider } from '../../test/support/rider';
 import { createShop } from '../../test/support/shop';
 import type { StandInServer } from '../../test/support/standInServer';
@@ -14,13 +17,18 @@ export interface DemoFixture {
   lines: { name: string; points: RoutePoint[] }[];
 }
 
+const SHOP_NAME = 'Ridgeline Cycles';
+
 const getPastDate = (daysAgo: number) => new Date(Date.now() - daysAgo * DAY_MS).toISOString().slice(0, 10);
 
 /** Adds the routes, and a linked shop with a work order, an inspection, an approved estimate and a pending one. */
 export async function seedShopAndRoutes(server: StandInServer, { rider, bike, lines }: DemoFixture): Promise<void> {
   for (const { name, points } of lines) await rider.must('POST', '/routes', { name, ...encodeRoutePoints(points) });
 
-  const shop = await createShop(server, { name: 'Ridgeline Cycles', currency: 'EUR', staffEmail: DEMO_SHOP_STAFF });
+  // The shop outlives a deleted demo account.
+  const [previousShop] = await server.context.db.select().from(shops).where(eq(shops.name, SHOP_NAME));
+  if (previousShop) await removeShop(server.context.db, previousShop);
+  const shop = await createShop(server, { name: SHOP_NAME, currency: 'EUR', staffEmail: DEMO_SHOP_STAFF });
   await shop.linkGear(rider, bike.id);
 
   const tireEstimate = await shop.publishEstimate(bike.id, [
