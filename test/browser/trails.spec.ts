@@ -117,3 +117,10 @@ test('deletes a private trail after confirmation', async ({ page, rider }) => {
   await answer(page, 'Delete');
   await expect.poll(() => rider.must('GET', '/trails')).toEqual([]);
 });
+
+test('the empty trail list leads to Activities', async ({ page, rider: _rider }) => {
+  await page.goto('/stats');
+  await press(page, 'Trail times');
+  await press(page, 'Open Activities');
+  await expect(screen(page).getByRole('heading', { name: 'Activities', exact: true })).toBeVisible();
+});
