@@ -34,7 +34,7 @@ export function createApp({ db, pool, log, settings }: Context, features: Featur
     logRequests(log),
     helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: secure ? [] : null } } }),
     cors({ origin: settings.CORS_ORIGINS, exposedHeaders: '*', maxAge: 3600 }),
-    compression(),
+    compression({ threshold: '4kb' }),
     noStore,
   );
 

@@ -9,6 +9,7 @@ import {
   type Segment,
   type Track,
 } from '@bikeskilog/core/track';
+import { computeSearchBoxes, type SearchBox } from '@bikeskilog/core/trails';
 
 /** A track with what the activity's row takes from it. It is plain data, so a worker thread can make it. */
 export interface MeasuredTrack {
@@ -16,6 +17,7 @@ export interface MeasuredTrack {
   totals: ActivityTotals;
   segments: Segment[];
   thumbnail: string | null;
+  searchBoxes: SearchBox[];
 }
 
 type MeasureOptions = AnalysisOptions & Pick<Activity, 'setting'>;
@@ -38,7 +40,13 @@ export function measureTrack(blob: Uint8Array, options: MeasureOptions): Measure
     throw new RuleError('track', 'The track’s times are in the future');
   }
   const thumbnail = options.setting === 'outdoor' ? trackThumbnail(track, analysis) : null;
-  return { blob, totals: analysis.totals, segments: analysis.segments, thumbnail };
+  return {
+    blob,
+    totals: analysis.totals,
+    segments: analysis.segments,
+    thumbnail,
+    searchBoxes: computeSearchBoxes(track.points),
+  };
 }
 
 /** The columns of an activity that follow from its track or, without one, from its source's totals. */

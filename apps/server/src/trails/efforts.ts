@@ -1,6 +1,6 @@
 import type { TrailEffort } from '@bikeskilog/core/api';
 import { decodeTrack } from '@bikeskilog/core/track';
-import { computeSearchBoxes, findTrailEfforts, isTimedOnTrails } from '@bikeskilog/core/trails';
+import { findTrailEfforts, isTimedOnTrails } from '@bikeskilog/core/trails';
 import { oneOf } from '../account/account';
 import type { Row } from '../account/collections';
 import type { AccountWrite } from '../account/write';
@@ -19,13 +19,13 @@ function subtractEfforts(efforts: TrailEffort[], excluded: TrailEffort[]): Trail
 export async function storeTrailEfforts(
   account: AccountWrite,
   activity: Row<'activities'>,
-  { blob, segments }: Pick<MeasuredTrack, 'blob' | 'segments'>,
+  { blob, segments, searchBoxes }: Pick<MeasuredTrack, 'blob' | 'segments' | 'searchBoxes'>,
   storedEfforts: TrailEffort[] = [],
 ): Promise<void> {
   if (!isTimedOnTrails(activity)) return;
-  const track = decodeTrack(blob);
-  const nearbyTrails = await indexRideAndFindTrails(account, activity, computeSearchBoxes(track.points));
-  const efforts = nearbyTrails.length === 0 ? [] : findTrailEfforts(activity.id, track, segments, nearbyTrails);
+  const nearbyTrails = await indexRideAndFindTrails(account, activity, searchBoxes);
+  const efforts =
+    nearbyTrails.length === 0 ? [] : findTrailEfforts(activity.id, decodeTrack(blob), segments, nearbyTrails);
 
   const staleIds = subtractEfforts(storedEfforts, efforts).map((effort) => effort.id);
   if (staleIds.length > 0) await account.remove('trailEfforts', oneOf(trailEfforts.id, staleIds));

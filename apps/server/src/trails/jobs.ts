@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
+import { decodeTrack } from '@bikeskilog/core/track';
+import { computeSearchBoxes } from '@bikeskilog/core/trails';
 import { oneOf } from '../account/account';
 import { writeAccount, type AccountWrite } from '../account/write';
 import { activities, tracks } from '../activities/tables';
@@ -24,7 +26,8 @@ async function retimeRide(account: AccountWrite, activityId: string): Promise<vo
   if (!activity?.trackRef) return;
   const { blob } = await account.get(tracks, activity.trackRef);
   const storedEfforts = await account.list(trailEfforts, eq(trailEfforts.activityId, activityId));
-  await storeTrailEfforts(account, activity, { blob, segments: activity.segments }, storedEfforts);
+  const searchBoxes = computeSearchBoxes(decodeTrack(blob).points);
+  await storeTrailEfforts(account, activity, { blob, segments: activity.segments, searchBoxes }, storedEfforts);
 }
 
 export const createTrailTasks = (db: Db): Feature['tasks'] => ({
