@@ -96,7 +96,6 @@ export function createRecordingPhone(apiUrl = '') {
   };
 }
 export type RecordingPhone = ReturnType<typeof createRecordingPhone>;
-export type RecordingProcess = ReturnType<RecordingPhone['launchProcess']>;
 
 export const splitIntoBatches = <T>(items: readonly T[], batchSize: number): T[][] =>
   Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>

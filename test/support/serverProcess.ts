@@ -55,4 +55,3 @@ export async function startServerProcess(databaseUrl: string, smtp: SmtpServer, 
     },
   };
 }
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

@@ -49,7 +49,6 @@ export type ShopReply = z.infer<typeof shopReply>;
 const linkedGear = gearRecord
   .pick({ id: true, type: true, name: true, brand: true, model: true, year: true, suspension: true })
   .extend({ ownerName: z.string() });
-export type LinkedGear = z.infer<typeof linkedGear>;
 
 export const linkedGearQuery = z.object({ search: textField(60).default('') });
 
