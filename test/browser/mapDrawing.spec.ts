@@ -3,9 +3,8 @@ import { createDemoTrack } from '../standIns/demoMountain';
 import { createSampleTile } from '../support/sampleTiles';
 import { trackOfLegs } from '../support/tracks';
 import { getSegmentRow } from './support/activity';
-import { devControl, expect, inspectScreen, press, screen, test } from './support/fixtures';
+import { devControl, expect, inspectScreen, openTab, press, screen, test } from './support/fixtures';
 import { getCenter, getMapPart, openTrackMap, waitForTiles } from './support/map';
-import { startRecording } from './support/recording';
 
 const START_MS = Date.parse('2024-09-14T08:00:00Z');
 const EASTWARD = { sec: 400, speedMps: 5, heading: 90 };
@@ -87,12 +86,15 @@ test.describe('without detailed tiles', () => {
 });
 
 test.describe('unusual tracks', () => {
-  test('a recording without a fix says that it is waiting', async ({ page, rider }) => {
+  test('before the first fix, the map says that it is waiting', async ({ page, rider }) => {
     await rider.addGear();
+    await page.clock.install();
     await page.goto('/');
-    await startRecording(page);
+    await expect(screen(page).getByText('Enduro')).toBeVisible();
+    // The location stand-in delivers its first fix on a timer.
+    await page.clock.pauseAt(Date.now() + 600_000);
+    await openTab(page, 'Record');
     await expect(screen(page).getByTestId('map')).toContainText('Waiting for GPS');
-    await inspectScreen(page, 'map-waiting');
   });
 
   test('one point is a start mark at street scale', async ({ page, rider }) => {

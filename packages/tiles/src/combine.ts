@@ -1,15 +1,5 @@
+import { concatenateBytes } from '@bikeskilog/core/bytes';
 import type { TileAddress, TileSource } from '@bikeskilog/core/tiles';
-
-/** A vector tile is a protobuf list of layers, so concatenated tiles are one tile with the layers of all. */
-function concatenateTiles(tiles: Uint8Array[]): Uint8Array {
-  const combined = new Uint8Array(tiles.reduce((length, tile) => length + tile.length, 0));
-  let offset = 0;
-  for (const tile of tiles) {
-    combined.set(tile, offset);
-    offset += tile.length;
-  }
-  return combined;
-}
 
 /** Overlays `sources`, such as a base map and its contours. A source that fails is skipped and passed to `onError`. */
 export function combineTileSources(sources: TileSource[], onError: (error: unknown) => void): TileSource {
@@ -17,7 +7,8 @@ export function combineTileSources(sources: TileSource[], onError: (error: unkno
     async getTile(address: TileAddress) {
       const results = await Promise.all(sources.map((source) => source.getTile(address).catch(onError)));
       const tiles = results.filter((result) => result instanceof Uint8Array);
-      return tiles.length > 1 ? concatenateTiles(tiles) : (tiles[0] ?? null);
+      // A vector tile is a protobuf list of layers, so concatenated tiles are one tile with the layers of all.
+      return tiles.length > 1 ? concatenateBytes(tiles) : (tiles[0] ?? null);
     },
   };
 }

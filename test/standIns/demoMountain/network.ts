@@ -66,7 +66,8 @@ export function getLine(name: LineName): DemoLine {
     const { kind, waypoints } = LINE_DEFINITIONS[name];
     const positions = tracePath(waypoints, SHAPES[kind], 97 * LINE_NAMES.indexOf(name));
     const groundM = positions.map(([x, y]) => getElevationM(x, y));
-    line = { name, kind, positions, elevationsM: smoothValues(groundM, isLift(kind) ? 150 : 12) };
+    const hasEvenGrade = isLift(kind) || kind === 'road';
+    line = { name, kind, positions, elevationsM: smoothValues(groundM, hasEvenGrade ? 200 : 12) };
     lineCache.set(name, line);
   }
   return line;
