@@ -1,10 +1,27 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const CANVAS = '#0E1110';
+const ACCENT = '#9DBB98';
 const APP_ID = process.env.APP_ID ?? 'app.bikeskilog';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 const BACKGROUND_LOCATION_USAGE = 'Bike Ski Log uses your location to keep recording while the screen is locked.';
 const MOTION_USAGE = 'Bike Ski Log reads the barometer to measure your climb.';
+
+/** expo-notifications always adds this entitlement. The app's only notification is local. */
+const withoutPushEntitlement: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
+/** expo-task-manager always adds this mode. App Review rejects background modes that an app does not use. */
+const withoutBackgroundFetch: ConfigPlugin = (config) =>
+  withInfoPlist(config, (mod) => {
+    mod.modResults.UIBackgroundModes = mod.modResults.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+    return mod;
+  });
 
 const config: ExpoConfig = {
   name: 'Bike Ski Log',
@@ -16,9 +33,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: CANVAS,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: { bundleIdentifier: APP_ID, buildNumber: BUILD_NUMBER, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    // A backup would restore the location task and the reminder without the account that they belong to.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -26,15 +46,17 @@ const config: ExpoConfig = {
     },
     // The task manager schedules jobs that outlive a reboot, and crashes without this permission.
     permissions: ['RECEIVE_BOOT_COMPLETED'],
-    // expo-sensors declares this for its pedometer. The barometer needs no permission.
-    blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION'],
+    // expo-sensors declares the first for its pedometer, and the native template the second for debug overlays.
+    blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
     'expo-router',
     'expo-font',
-    'expo-localization',
+    // A right-to-left layout swaps `left` and `right`, which would misplace map cells and chart cursors.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
-    'expo-notifications',
+    // The recording notification of expo-location uses this icon too.
+    ['expo-notifications', { icon: './assets/notification.png', color: ACCENT }],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: CANVAS }],
@@ -71,4 +93,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withoutPushEntitlement(withoutBackgroundFetch(config));
