@@ -31,6 +31,13 @@ test('Bugsnag is not started without a key', () => {
   expect(start).not.toHaveBeenCalled();
 });
 
+test('a keystore failure in Bugsnag’s start is not rethrown', () => {
+  function start() {
+    throw new Error('Could not decrypt the value for key bugsnag-anonymous-id');
+  }
+  expect(() => createCrashReporter({ start }, 'key').report(new Error('Failed'), 'sync')).not.toThrow();
+});
+
 test('a failed sync keeps its message, context and stack', () => {
   const { reporter, payloads } = startReporter();
   reporter.report(new Error('POST activities was refused: 422 invalid'), 'sync');

@@ -1,6 +1,8 @@
 import type Bugsnag from '@bugsnag/expo';
-import type { Event } from '@bugsnag/expo';
+import type { Client, Event } from '@bugsnag/expo';
 import type { CrashReporter } from '../lib/services/base';
+
+type BugsnagModule = Pick<typeof Bugsnag, 'start'>;
 
 /** Applied in order, so that an address is replaced whole before its parts can match. */
 const REDACTIONS: [pattern: RegExp, replacement: string][] = [
@@ -32,21 +34,29 @@ function redactEvent(event: Event): void {
   delete event.device.id;
 }
 
+/** Bugsnag reads the keystore synchronously as it starts. A failure there must not prevent the app from launching. */
+function startClient(bugsnag: BugsnagModule, apiKey: string): Client | null {
+  try {
+    return bugsnag.start({
+      apiKey,
+      autoTrackSessions: false,
+      // Request, log and error breadcrumbs hold addresses, console arguments and unredacted messages.
+      enabledBreadcrumbTypes: ['state'],
+      // Every metadata value, because Bugsnag copies a thrown value that is not an Error into the metadata.
+      redactedKeys: [/./],
+      onError: redactEvent,
+    });
+  } catch {
+    return null;
+  }
+}
+
 /** Without `apiKey`, Bugsnag is not started. With it, Bugsnag also reports unhandled errors and rejections. */
-export function createCrashReporter(bugsnag: Pick<typeof Bugsnag, 'start'>, apiKey: string | undefined): CrashReporter {
-  if (!apiKey) return { report: () => undefined };
-  const client = bugsnag.start({
-    apiKey,
-    autoTrackSessions: false,
-    // Request, log and error breadcrumbs hold addresses, console arguments and unredacted messages.
-    enabledBreadcrumbTypes: ['state'],
-    // Every metadata value, because Bugsnag copies a thrown value that is not an Error into the metadata.
-    redactedKeys: [/./],
-    onError: redactEvent,
-  });
+export function createCrashReporter(bugsnag: BugsnagModule, apiKey: string | undefined): CrashReporter {
+  const client = apiKey ? startClient(bugsnag, apiKey) : null;
   return {
     report: (error, context) =>
-      client.notify(error as Error, (event) => {
+      client?.notify(error as Error, (event) => {
         event.context = context;
       }),
   };
