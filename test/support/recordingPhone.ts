@@ -60,6 +60,9 @@ export function createRecordingPhone(apiUrl = '') {
       getStatus: () => recorder.state.get().header?.status,
       isBarometerOn: () => pressureListeners.size > 0,
 
+      /** Does what Android does when the app is swiped away while the location service keeps the process alive. */
+      destroyAndroidActivity: () => pressureListeners.clear(),
+
       /** Does what mounting the screens in the foreground does. */
       async openApp(session = defaultSession) {
         const account = await openAccount(services, session);

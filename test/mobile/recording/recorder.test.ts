@@ -97,6 +97,13 @@ describe('GPS quality', () => {
   });
 });
 
+test('the barometer resumes when the app is reopened after Android destroyed its activity', async () => {
+  const app = await createRecordingPhone().startRide();
+  app.destroyAndroidActivity();
+  await app.openApp();
+  expect(app.isBarometerOn()).toBe(true);
+});
+
 describe('pause', () => {
   test('switches both sensors off', async () => {
     const phone = createRecordingPhone();

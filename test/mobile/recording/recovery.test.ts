@@ -1,4 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
+import { FIXES_PER_CHUNK } from '@bikeskilog/mobile/src/lib/recording/journal';
 import { selectAll } from '@bikeskilog/mobile/src/store/selectors';
 import { createRecordingPhone, RECORDING_START_MS } from '../../support/recordingPhone';
 import { trackOfLegs } from '../../support/tracks';
@@ -176,7 +177,7 @@ describe('when storage fails', () => {
     const { phone } = await recordFirstHalf();
     const secondChunkKey = phone.listJournalKeys().find((key) => key.endsWith('/1'));
     phone.stored.values.set(secondChunkKey, '{"version":1,"del');
-    expect((await reopenApp(phone)).getProgress().pointCount).toBe(firstHalf.length - 60);
+    expect((await reopenApp(phone)).getProgress().pointCount).toBe(firstHalf.length - FIXES_PER_CHUNK);
     expect([...phone.stored.files.keys()]).toEqual([expect.stringContaining('/unreadable/')]);
   });
 

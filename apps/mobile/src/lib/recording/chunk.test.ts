@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { decodeChunk, encodeChunk, quantizeFix } from './chunk';
+import { FIXES_PER_CHUNK } from './journal';
 
 const numberBetween = (min, max) => fc.double({ min, max, noNaN: true });
 const arbitraryFix = fc.record({
@@ -27,4 +28,9 @@ test.each([
   ['another version', '{"version":2,"writtenAtSec":1,"deltas":[]}'],
 ])('a chunk with %s is unreadable', (_, text) => {
   expect(decodeChunk(text)).toBeUndefined();
+});
+
+test('the shortest full chunk is too long for AsyncStorage to inline in its iOS manifest', () => {
+  const fix = { t: 0, lat: 0, lon: 0, gpsAltitudeM: 0, pressureAltitudeM: 0, speedMps: 0 };
+  expect(encodeChunk({ writtenAtSec: 0, fixes: Array(FIXES_PER_CHUNK).fill(fix) }).length).toBeGreaterThan(1024);
 });

@@ -7,8 +7,11 @@ import { closeInterval, createHeader, getLastInterval, headerSchema, type Record
 const HEADER_KEY = 'recording/header';
 const CHUNK_PREFIX = 'recording/chunks/';
 
-/** Only the newest chunk is rewritten, so this bounds the cost of a write however long the recording is. */
-export const FIXES_PER_CHUNK = 60;
+/**
+ * Only the newest chunk is rewritten, so this bounds the cost of a write however long the recording is. A full chunk
+ * must exceed 1,024 characters: on iOS, AsyncStorage keeps shorter values in one file that every write rewrites.
+ */
+export const FIXES_PER_CHUNK = 90;
 
 /** Without fixes, the newest chunk is rewritten this often, which bounds the timer's loss in a crash. */
 const HEARTBEAT_INTERVAL_SEC = 4;

@@ -151,8 +151,11 @@ export function createRecorder(services: RepositoryServices & SensorServices) {
       return finishRecording(closeRepository);
     },
 
-    /** Restarts location updates, which the platform allows only in the foreground, or ends an outage. */
-    handleForeground: () => runCommand(() => getRecording()?.resolveOutage()),
+    /** Restarts the sensors, which the platform allows only in the foreground, or ends an outage. */
+    handleForeground(): Promise<void> {
+      sensors.renewBarometerSubscription();
+      return runCommand(() => getRecording()?.resolveOutage());
+    },
 
     start: (options: StartOptions) => runCommand(() => repository?.startRecording(options)),
     pause: () => runCommand(() => getRecording()?.suspend('paused')),

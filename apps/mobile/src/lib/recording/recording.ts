@@ -143,4 +143,3 @@ export function createRecording(content: JournalContent, dependencies: Recording
     },
   };
 }
-export type Recording = ReturnType<typeof createRecording>;

@@ -15,19 +15,27 @@ export function createSensors({ clock, location, barometer }: SensorServices) {
   const pressureBuffer = createPressureBuffer();
   let unsubscribeBarometer: (() => void) | null = null;
 
+  function setBarometerEnabled(isEnabled: boolean): void {
+    if (isEnabled) {
+      unsubscribeBarometer ??= barometer.watchPressure((hpa) => pressureBuffer.addReading(clock.now(), hpa));
+    } else {
+      unsubscribeBarometer?.();
+      unsubscribeBarometer = null;
+    }
+  }
+
   return {
     getPressureAltitudeM: pressureBuffer.getAltitudeM,
+    setBarometerEnabled,
 
     setLocationEnabled: (isEnabled: boolean) =>
       runSerially(() => (isEnabled ? location.startUpdates() : location.stopUpdates())),
 
-    setBarometerEnabled(isEnabled: boolean): void {
-      if (isEnabled) {
-        unsubscribeBarometer ??= barometer.watchPressure((hpa) => pressureBuffer.addReading(clock.now(), hpa));
-      } else {
-        unsubscribeBarometer?.();
-        unsubscribeBarometer = null;
-      }
+    /** Android ends the subscription without notice when it destroys the activity, although the process continues. */
+    renewBarometerSubscription(): void {
+      if (!unsubscribeBarometer) return;
+      setBarometerEnabled(false);
+      setBarometerEnabled(true);
     },
   };
 }
