@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { codeField } from '@bikeskilog/core/api';
 import { fonts } from '../../constants/theme';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useSession } from '../../hooks/useSession';
 import { Button, Screen, Text, TextField, useToast } from '../common';
 import { SignInProblem } from './SignInProblem';
@@ -16,6 +17,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
   const toast = useToast();
   const { control, handleSubmit, reset } = useForm({ resolver, defaultValues: { code: '' } });
   const { run, busy, error } = useSignInAction();
+  useAndroidBack(onBack);
 
   const signIn = () => run(handleSubmit(({ code }) => session.signIn(email, code)));
   const resend = () =>

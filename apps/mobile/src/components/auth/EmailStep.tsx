@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { sessionInput } from '@bikeskilog/core/api';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useSession } from '../../hooks/useSession';
 import { Button, Screen, Text, TextField } from '../common';
 import { SignInProblem } from './SignInProblem';
@@ -12,10 +14,13 @@ export function EmailStep({ email, onSent, onBack }: { email: string; onSent(ema
   const session = useSession();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { email } });
   const { run, busy, error } = useSignInAction();
+  useAndroidBack(onBack);
 
   const send = () =>
     run(
       handleSubmit(async (form) => {
+        // On Android, a screen that mounts under an open keyboard gets no keyboard event, so its button would be covered.
+        Keyboard.dismiss();
         await session.requestCode(form.email);
         onSent(form.email);
       }),

@@ -3,7 +3,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { parseDecimal } from '@bikeskilog/core/format';
 import { colors, fonts, radius, space, touch } from '../../constants/theme';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 interface FieldProps {
   label: string;
@@ -41,6 +41,9 @@ function Input({ label, hint, error, unit, ...rest }: InputProps) {
           placeholderTextColor={colors.uplift}
           selectionColor={colors.action}
           keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // iOS scrolls the form to a multiline field's caret only if the field does not scroll itself.
+          scrollEnabled={!rest.multiline}
           {...rest}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
@@ -91,6 +94,8 @@ export function NumberField<Values extends FieldValues, Output>(
   return (
     <Input
       inputMode="decimal"
+      // The iOS number pads have no return key. With this, React Native adds a Done button above them.
+      returnKeyType="done"
       {...input}
       ref={ref}
       value={shown}

@@ -1,11 +1,13 @@
 import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space, tint } from '../../constants/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const SHOWN_MS = 5000;
+/** In points. Leaves room for the tab bar or a form's button, above the home bar or the keyboard. */
+const BOTTOM_OFFSET = 84;
 const ICONS = { ok: 'check-circle-outline', soon: 'wrench-clock', due: 'alert-circle-outline' } as const;
 
 type ToastTone = keyof typeof ICONS;
@@ -30,7 +32,11 @@ export function ToastProvider({ children }: PropsWithChildren) {
   return (
     <ToastContext value={show}>
       {children}
-      <View style={[styles.stack, { bottom: insets.bottom + 84 }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={BOTTOM_OFFSET}
+        style={[styles.stack, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      >
         {toasts.map(({ message, tone }) => (
           <View key={message} role="status" style={[styles.toast, { borderColor: tint(tone, 0.5) }]}>
             <Icon name={ICONS[tone]} tone={tone} />
@@ -39,7 +45,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
             </Text>
           </View>
         ))}
-      </View>
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
