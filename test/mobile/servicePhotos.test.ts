@@ -88,3 +88,10 @@ test('a captive portal’s page is not cached as a photo', async () => {
   await expect(loadPhotoUri(account, `/media/${randomUUID()}`)).rejects.toThrow('cannot be reached');
   expect(await account.files.list('photos')).toEqual([]);
 });
+
+test('a truncated download is not cached as a photo', async () => {
+  const headers = { 'Content-Type': 'image/jpeg', 'Content-Length': String(jpeg.length) };
+  const { account } = await openPhone(await server.signUp(), { status: 200, headers });
+  await expect(loadPhotoUri(account, `/media/${randomUUID()}`)).rejects.toThrow('cannot be reached');
+  expect(await account.files.list('photos')).toEqual([]);
+});

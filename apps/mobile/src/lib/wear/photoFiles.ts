@@ -11,7 +11,10 @@ export const getPhotoFileName = (photoUrl: string): string => `${PHOTO_DIRECTORY
 async function readJpeg(response: Response): Promise<Uint8Array> {
   // A captive portal also answers 200, and its page must not be cached as the photo.
   if (response.headers.get('Content-Type') !== 'image/jpeg') throw unreachable();
-  return new Uint8Array(await response.arrayBuffer());
+  const jpeg = new Uint8Array(await response.arrayBuffer());
+  // On Android, Expo's fetch resolves with the partial body of an interrupted or aborted response.
+  if (jpeg.length < Number(response.headers.get('Content-Length'))) throw unreachable();
+  return jpeg;
 }
 
 /** Resolves with the URI of the photo's local file, which is downloaded first if this phone lacks it. */
