@@ -154,7 +154,8 @@ export function decodeTrack(blob: Uint8Array): Track {
   const pauses = Array.from({ length: readBounded(MAX_TRACK_PAUSES) }, () => readBounded(pointCount - 1));
   assertIntact(pauses.every((pointIdx, i) => pointIdx > (i > 0 ? pauses[i - 1] : 0)));
 
-  const points = Array.from({ length: pointCount }, (): TrackPoint => ({ t: 0, lat: 0, lon: 0, ele: null }));
+  // NaN gives the fields a floating-point representation, so the engine does not migrate every object later.
+  const points = Array.from({ length: pointCount }, (): TrackPoint => ({ t: NaN, lat: NaN, lon: NaN, ele: null }));
   for (const column of COLUMNS) decodeColumn(points, column, readVarint);
   assertIntact(isAtEnd());
   if (points.some(({ t }, i) => i > 0 && t <= points[i - 1].t)) {
