@@ -57,6 +57,11 @@ describe('last services', () => {
     expect(buildPlan({ [chain.id]: answer }).wear.parts[0].wearHours).toBe(expected);
   });
 
+  test('an old activity that is already on the gear does not make the history count', () => {
+    const activities = [buildRide('2018-01-01'), buildRide('2023-12-20')];
+    expect(buildPlan({}, { activities }).wear.parts[0].wearHours).toBe(1);
+  });
+
   test('a part with a logged service counts from it by default', () => {
     const services = [buildService(gear.id, ['chain'], '2023-01-01T12:00:00.000Z')];
     expect(buildPlan({}, { services }).wear.parts[0].wearHours).toBe(3);

@@ -36,9 +36,19 @@ interface LastServiceInput {
   nowMs: number;
 }
 
-/** The earlier of when the gear was added and its first activity, so that counting from it loses no existing wear. */
-const findTrackingStart = (gear: Gear, activities: readonly Activity[]): string =>
-  activities.reduce((earliest, { startAt }) => (startAt < earliest ? startAt : earliest), gear.createdAt);
+/**
+ * The earlier of `gear.createdAt` and the first of `existing` that follows the `imported` history. Counting from it
+ * keeps recent wear and excludes the history, even when one old activity was already on the gear.
+ */
+function findTrackingStart(gear: Gear, existing: readonly Activity[], imported: readonly Activity[]): string {
+  const listEarlierStarts = (activities: readonly Activity[]) =>
+    activities
+      .map(({ startAt }) => startAt)
+      .filter((startAt) => startAt < gear.createdAt)
+      .sort();
+  const historyEndAt = listEarlierStarts(imported).at(-1) ?? '';
+  return listEarlierStarts(existing).find((startAt) => startAt > historyEndAt) ?? gear.createdAt;
+}
 
 /** Converts answers to back-dated services and fitting dates. An undated part without an answer is `unknown`. */
 export function planLastServices({ gear, records, imported, answers, nowMs }: LastServiceInput): LastServicePlan {
@@ -62,7 +72,7 @@ export function planLastServices({ gear, records, imported, answers, nowMs }: La
   const services = [...servicesByDate.values()];
 
   function planFittedAt(part: Part): string | null {
-    if (getAnswer(part).kind === 'unknown') return findTrackingStart(gear, records.activities);
+    if (getAnswer(part).kind === 'unknown') return findTrackingStart(gear, records.activities, imported);
     // A service before the fitting date shows that the part was already fitted then.
     const service = services.find(({ partIds }) => partIds.includes(part.id));
     return service && part.fittedAt && service.servicedAt < part.fittedAt ? service.servicedAt : part.fittedAt;
