@@ -29,10 +29,10 @@ const noStore: RequestHandler = (_req, res, next) => {
 
 export function createApp({ db, pool, log, settings }: Context, features: Feature[]): Express {
   const app = express().set('trust proxy', settings.TRUSTED_PROXIES).set('etag', false);
-  const secure = settings.PUBLIC_URL.startsWith('https:');
   app.use(
     logRequests(log),
-    helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: secure ? [] : null } } }),
+    // API responses load nothing. The web pages replace this policy with their own.
+    helmet({ contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } } }),
     cors({ origin: settings.CORS_ORIGINS, exposedHeaders: '*', maxAge: 3600 }),
     compression({ threshold: '4kb' }),
     noStore,
