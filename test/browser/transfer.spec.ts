@@ -70,6 +70,15 @@ test.describe('Import files', () => {
     await expect(page).toHaveURL('/review');
   });
 
+  test('more than ten files at once end in the review step', async ({ page }) => {
+    const days = Array.from({ length: 11 }, (_, index) => `2020-06-${index + 10}`);
+    await chooseFiles(
+      page,
+      Object.fromEntries(days.map((day) => [`${day}.fit`, createActivityFile('fit', `${day}T08:00:00Z`)])),
+    );
+    await expect(screen(page).getByText('Review 11 imported activities')).toBeVisible();
+  });
+
   test('a failed upload is named and the next file is still imported', async ({ page, expectErrors }) => {
     expectErrors(/ERR_FAILED/);
     await page.route(/name=first/, (route) => route.abort());

@@ -70,7 +70,7 @@ async function insertFiles(
 export async function receiveUpload(
   account: Account,
   req: Request,
-  { name, timeZone }: ImportUploadQuery,
+  { name, timeZone, history }: ImportUploadQuery,
 ): Promise<number> {
   checkContentLength(req);
   await checkPendingBytes(account);
@@ -83,7 +83,7 @@ export async function receiveUpload(
     }
     if ((await stat(path)).size > MAX_FILE_BYTES) throw new HttpError(413, 'tooLarge', FILE_TOO_LARGE_MESSAGE);
     const file: ExtractedFile = { name, outcome: 'pending', content: await readFile(path) };
-    return await insertFiles(account, [file], { inReview: false, timeZone });
+    return await insertFiles(account, [file], { inReview: history, timeZone });
   } finally {
     await rm(temporaryDirectory, { recursive: true, force: true });
   }

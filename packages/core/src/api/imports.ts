@@ -37,6 +37,8 @@ export const importUploadQuery = z.object({
   name: textField(255).min(1, 'Give the file’s name'),
   /** The user's IANA time zone, applied to files that have no UTC offset. */
   timeZone: textField(64).optional(),
+  /** Imports the file as history, without gear and for review. The files in a zip always are. */
+  history: z.stringbool().default(false),
 });
 export type ImportUploadQuery = z.infer<typeof importUploadQuery>;
 

@@ -6,6 +6,9 @@ import { useServices } from '../../hooks/useServices';
 import type { PickedFile, TransferRequest } from '../../lib/services/transfer';
 import { useTransfer } from './useTransfer';
 
+/** A larger selection is a history, like a zip, and must not add its wear to today's parts without a review. */
+const MAX_FILES_WITHOUT_REVIEW = 10;
+
 export interface UploadFailure {
   name: string;
   reason: string;
@@ -31,6 +34,7 @@ export function useFileUpload(onUploaded: () => void) {
   const transfer = useTransfer(async (signal, setProgressText) => {
     const files = await pickFiles();
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    const history = String(files.length > MAX_FILES_WITHOUT_REVIEW);
     setFailures([]);
     for (const [index, file] of files.entries()) {
       const onProgress = (sentBytes: number) => {
@@ -38,7 +42,7 @@ export function useFileUpload(onUploaded: () => void) {
         setProgressText(`Uploading ${index + 1} of ${files.length} · ${percent}%`);
       };
       onProgress(0);
-      const path = `/imports?${new URLSearchParams({ name: file.name, timeZone })}`;
+      const path = `/imports?${new URLSearchParams({ name: file.name, timeZone, history })}`;
       const reason = await uploadFile(file, { ...api.address(path), signal, onProgress });
       if (signal.aborted) break;
       if (reason) setFailures((previous) => [...previous, { name: file.name, reason }]);
