@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space, touch } from '../../constants/theme';
 import { goBack } from '../../lib/navigation';
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { ToastStack } from './Toast';
 
 interface ScreenProps {
   title: string;
@@ -21,10 +22,11 @@ interface ScreenProps {
   /** For content that scrolls and pads itself, such as a list. */
   bare?: boolean;
   refresh?: { refreshing: boolean; onRefresh(): void };
+  scrollRef?: Ref<ScrollView>;
 }
 
 export function Screen(props: PropsWithChildren<ScreenProps>) {
-  const { tab, header = <TitleBar {...props} />, footer, bare, refresh, children } = props;
+  const { tab, header = <TitleBar {...props} />, footer, bare, refresh, scrollRef, children } = props;
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   return (
@@ -34,19 +36,23 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
-        {bare ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <ScrollView
-            tabIndex={focused ? 0 : -1}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="interactive"
-            refreshControl={refresh && <RefreshControl {...refresh} tintColor={colors.secondary} />}
-          >
-            {children}
-          </ScrollView>
-        )}
+        <View style={styles.fill}>
+          {bare ? (
+            children
+          ) : (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={focused ? 0 : -1}
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="interactive"
+              refreshControl={refresh && <RefreshControl {...refresh} tintColor={colors.secondary} />}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {focused && <ToastStack />}
+        </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>

@@ -1,57 +1,70 @@
 import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { colors, radius, space, tint } from '../../constants/theme';
 import { Icon } from './Icon';
+import { Tap } from './Tap';
 import { Text } from './Text';
 
 const SHOWN_MS = 5000;
-/** In points. Leaves room for the tab bar or a form's button, above the home bar or the keyboard. */
-const BOTTOM_OFFSET = 84;
 const ICONS = { ok: 'check-circle-outline', soon: 'wrench-clock', due: 'alert-circle-outline' } as const;
 
 type ToastTone = keyof typeof ICONS;
 type ShowToast = (message: string, tone?: ToastTone) => void;
 
-const ToastContext = createContext<ShowToast | null>(null);
+interface Toast {
+  message: string;
+  tone: ToastTone;
+  onDismiss(): void;
+}
+
+const ShowToastContext = createContext<ShowToast | null>(null);
+const VisibleToastsContext = createContext<Toast[]>([]);
 
 /** Shows a line for a few seconds, over whichever screen comes next. */
-export const useToast = (): ShowToast => use(ToastContext)!;
+export const useToast = (): ShowToast => use(ShowToastContext)!;
 
 export function ToastProvider({ children }: PropsWithChildren) {
-  const insets = useSafeAreaInsets();
-  const [toasts, setToasts] = useState<{ message: string; tone: ToastTone }[]>([]);
+  const [toasts, setToasts] = useState<Toast[]>([]);
 
-  const show = useCallback<ShowToast>((message, tone = 'ok') => {
-    const toast = { message, tone };
+  const showToast = useCallback<ShowToast>((message, tone = 'ok') => {
+    const toast: Toast = { message, tone, onDismiss: () => setToasts((all) => all.filter((other) => other !== toast)) };
     AccessibilityInfo.announceForAccessibility(message);
     setToasts((all) => [...all.filter((other) => other.message !== message).slice(-1), toast]);
-    setTimeout(() => setToasts((all) => all.filter((other) => other !== toast)), SHOWN_MS);
+    setTimeout(toast.onDismiss, SHOWN_MS);
   }, []);
 
   return (
-    <ToastContext value={show}>
-      {children}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={BOTTOM_OFFSET}
-        style={[styles.stack, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-      >
-        {toasts.map(({ message, tone }) => (
-          <View key={message} role="status" style={[styles.toast, { borderColor: tint(tone, 0.5) }]}>
-            <Icon name={ICONS[tone]} tone={tone} />
-            <Text kind="strong" style={styles.message}>
-              {message}
-            </Text>
-          </View>
-        ))}
-      </KeyboardAvoidingView>
-    </ToastContext>
+    <ShowToastContext value={showToast}>
+      <VisibleToastsContext value={toasts}>{children}</VisibleToastsContext>
+    </ShowToastContext>
+  );
+}
+
+/** Overlays the bottom of its parent. A tap dismisses a toast, and does not reach the control under it. */
+export function ToastStack() {
+  return (
+    <View style={styles.stack}>
+      {use(VisibleToastsContext).map(({ message, tone, onDismiss }) => (
+        <Tap key={message} role="status" onPress={onDismiss} style={[styles.toast, { borderColor: tint(tone, 0.5) }]}>
+          <Icon name={ICONS[tone]} tone={tone} />
+          <Text kind="strong" style={styles.message}>
+            {message}
+          </Text>
+        </Tap>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { position: 'absolute', left: space.lg, right: space.lg, gap: space.sm, pointerEvents: 'none' },
+  stack: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: space.sm,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
