@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { GEAR_OF_SPORT, sportField } from '@bikeskilog/core/api';
+import { GEAR_OF_SPORT, idField, sportField } from '@bikeskilog/core/api';
 import { AddGearScreen } from '../../../src/components/gear/GearForm';
 
 export default function AddGearRoute() {
-  const sport = sportField.catch('ride').parse(useLocalSearchParams().sport);
-  return <AddGearScreen type={GEAR_OF_SPORT[sport]} />;
+  const parameters = useLocalSearchParams();
+  const sport = sportField.catch('ride').parse(parameters.sport);
+  return <AddGearScreen type={GEAR_OF_SPORT[sport]} requestedId={idField.safeParse(parameters.id).data} />;
 }

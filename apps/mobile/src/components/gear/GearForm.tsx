@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { gearInput, type Gear, type GearInput, type GearType, type Suspension } from '@bikeskilog/core/api';
 import { GEAR_TYPE_LABELS } from '@bikeskilog/core/format';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount, useRecord } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { goBack } from '../../lib/navigation';
@@ -84,10 +84,12 @@ function GearForm({ defaultValues, gear, isTypeLocked }: GearFormProps) {
   );
 }
 
-export function AddGearScreen({ type }: { type: GearType }) {
+/** The new item gets `requestedId` unless that id is taken. */
+export function AddGearScreen({ type, requestedId }: { type: GearType; requestedId?: string }) {
+  const id = useRecord('gear', requestedId) ? undefined : requestedId;
   const suspension = getDefaultSuspension(type);
   return (
-    <GearForm defaultValues={{ type, name: '', brand: '', model: '', year: null, suspension, startingHours: 0 }} />
+    <GearForm defaultValues={{ id, type, name: '', brand: '', model: '', year: null, suspension, startingHours: 0 }} />
   );
 }
 

@@ -1,11 +1,11 @@
 import { gearFitsSport, type Gear, type Sport } from '@bikeskilog/core/api';
 import { gearKindLabel } from '@bikeskilog/core/format';
 import type { GearChoice } from '@bikeskilog/core/wear';
-import { router } from 'expo-router';
 import { GEAR_ICONS, seasonTone } from '../../constants/icons';
 import { useAppSelector, useRecord, useRecords } from '../../hooks/useAccount';
 import { selectActiveGear } from '../../store/selectors';
 import { Picker, type Option } from '../common';
+import { useAddGear } from './useAddGear';
 
 export type { GearChoice };
 
@@ -35,22 +35,27 @@ export const gearOption = (gear: Gear): Option<string> => ({
 });
 
 interface GearPickerProps {
-  /** Offers only the gear that fits this sport. Without it, all gear is offered. */
-  sport?: Sport;
+  sport: Sport;
+  /** Also offers gear that does not fit `sport`. */
+  includeOtherSports?: boolean;
   /** Also offers retired gear, for assigning past activities. */
   includeRetired?: boolean;
   value: GearChoice;
   onChange(choice: GearChoice): void;
 }
 
-export function GearPicker({ sport, includeRetired, value, onChange }: GearPickerProps) {
+export function GearPicker({ sport, includeOtherSports, includeRetired, value, onChange }: GearPickerProps) {
   const activeGear = useAppSelector(selectActiveGear);
   const retiredGear = useRecords('gear').filter((gear) => includeRetired && gear.retired);
-  const offered = [...activeGear, ...retiredGear].filter((gear) => !sport || gearFitsSport(gear.type, sport));
+  const isOffered = (gear: Gear) => includeOtherSports || gearFitsSport(gear.type, sport);
+  const offered = [...activeGear, ...retiredGear].filter(isOffered);
   const current = useRecord('gear', value.gearId);
+  const openAddGear = useAddGear((gear) => {
+    if (isOffered(gear)) onChange({ gearId: gear.id, notMyGear: false });
+  });
 
   function choose(chosen: string) {
-    if (chosen === ADD.value) router.push({ pathname: '/gear/new', params: sport && { sport } });
+    if (chosen === ADD.value) openAddGear(sport);
     else onChange(chosen === NOT_MINE.value ? { gearId: null, notMyGear: true } : { gearId: chosen, notMyGear: false });
   }
 

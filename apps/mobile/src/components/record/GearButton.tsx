@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPORT_OF_GEAR, sportField, type Sport } from '@bikeskilog/core/api';
+import { SPORT_OF_GEAR, sportField, type Gear, type Sport } from '@bikeskilog/core/api';
 import { SPORT_LABELS } from '@bikeskilog/core/format';
 import { seasonTone, SPORT_ICONS } from '../../constants/icons';
 import { colors, radius, space, touch } from '../../constants/theme';
@@ -10,6 +9,7 @@ import type { StartOptions } from '../../lib/recording/header';
 import { selectActiveGear } from '../../store/selectors';
 import { Icon, OptionSheet, Tap, Text, type Option } from '../common';
 import { gearOption } from '../pickers/GearPicker';
+import { useAddGear } from '../pickers/useAddGear';
 
 const ADD_GEAR_OPTION: Option<string> = { value: 'add', title: 'Add gear', icon: 'plus', tone: 'secondary' };
 
@@ -32,13 +32,15 @@ export function GearButton({ value, onChange }: GearButtonProps) {
   const selectedGear = useRecord('gear', value.gearId);
   const [isOpen, setIsOpen] = useState(false);
   const title = selectedGear?.name ?? SPORT_LABELS[value.sport];
+  const selectGear = (gear: Gear) => onChange({ sport: SPORT_OF_GEAR[gear.type], gearId: gear.id });
+  const openAddGear = useAddGear(selectGear);
 
   function selectOption(optionValue: string) {
     const gear = activeGear.find(({ id }) => id === optionValue);
     const sport = sportField.options.find((name) => name === optionValue);
-    if (gear) onChange({ sport: SPORT_OF_GEAR[gear.type], gearId: gear.id });
+    if (gear) selectGear(gear);
     else if (sport) onChange({ sport, gearId: null });
-    else router.push('/gear/new');
+    else openAddGear(value.sport);
   }
 
   return (

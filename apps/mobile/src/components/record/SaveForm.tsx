@@ -104,7 +104,7 @@ export function SaveForm({ progress }: { progress: RecordingProgress }) {
       <SaveStats progress={progress} totals={totals} />
       {progress.track && totals.movingSec === 0 && <Hint>No movement was recorded, so this adds no wear.</Hint>}
       <Field label="Gear" error={isSubmitted && isGearMissing ? 'Choose the skis or board you used' : undefined}>
-        <GearPicker value={header} onChange={selectGear} />
+        <GearPicker sport={sport} includeOtherSports value={header} onChange={selectGear} />
       </Field>
       <Field
         label={conditionsTitle(sport)}
