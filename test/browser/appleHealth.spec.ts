@@ -1,4 +1,5 @@
 import { answer, devControl, expect, inspectScreen, press, screen, test } from './support/fixtures';
+import { openQuiver } from './support/gear';
 
 const getHealthSwitch = (page) => screen(page).getByRole('switch', { name: 'Apple Health' });
 const listSports = async (rider) => (await rider.must('GET', '/activities')).map(({ sport }) => sport);
@@ -40,9 +41,16 @@ test('a failed sync can be retried', async ({ page, rider }) => {
   await expect.poll(() => listSports(rider)).toHaveLength(2);
 });
 
+test('a failed sync shows the retry banner on Quiver', async ({ page }) => {
+  await devControl(page, 'setHealthFaults', { isFailing: true });
+  await connectHealth(page);
+  await openQuiver(page);
+  await expect(screen(page).getByRole('button', { name: 'Retry Apple Health' })).toBeVisible();
+});
+
 test('the row is hidden where Health does not exist', async ({ page }) => {
   await devControl(page, 'setHealthAvailable', false);
   await page.reload();
-  await screen(page).getByText('Import files').waitFor();
+  await screen(page).getByRole('switch', { name: 'Garmin' }).waitFor();
   await expect(getHealthSwitch(page)).toHaveCount(0);
 });

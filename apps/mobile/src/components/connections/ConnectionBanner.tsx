@@ -1,30 +1,15 @@
 import { SOURCE_LABELS } from '@bikeskilog/core/format';
 import { Button, Notice } from '../common';
+import { HealthBanner } from '../health/HealthBanner';
+import { SyncFailureNotice } from './SyncFailureNotice';
 import { useCloudConnections, type CloudConnection } from './useCloudConnections';
 import { useSignIn } from './useSignIn';
 import { useSyncRequest } from './useSyncRequest';
 
 function RetryNotice({ connection }: { connection: CloudConnection }) {
   const retry = useSyncRequest(connection.provider, 'sync');
-  const label = SOURCE_LABELS[connection.provider];
-  const isBusy = retry.busy || connection.importStatus?.isSyncing;
-  return (
-    <Notice
-      icon="sync-alert"
-      tone="due"
-      title={`${label} sync failed`}
-      detail="New activities may be missing. Those already here are safe."
-    >
-      <Button
-        label="Retry"
-        spokenLabel={`Retry ${label}`}
-        kind="secondary"
-        size="thumb"
-        busy={isBusy}
-        onPress={retry.run}
-      />
-    </Notice>
-  );
+  const isRetrying = retry.busy || connection.importStatus?.isSyncing === true;
+  return <SyncFailureNotice provider={connection.provider} isRetrying={isRetrying} onRetry={retry.run} />;
 }
 
 function ReconnectNotice({ connection }: { connection: CloudConnection }) {
@@ -48,10 +33,14 @@ function ReconnectNotice({ connection }: { connection: CloudConnection }) {
 
 /** One notice for each provider whose sync has failed. */
 export function ConnectionBanner() {
-  return useCloudConnections()
-    .filter((connection) => connection.state === 'error')
-    .map((connection) => {
-      const FailureNotice = connection.errorKind === 'unavailable' ? RetryNotice : ReconnectNotice;
-      return <FailureNotice key={connection.id} connection={connection} />;
-    });
+  const failedConnections = useCloudConnections().filter((connection) => connection.state === 'error');
+  return (
+    <>
+      {failedConnections.map((connection) => {
+        const FailureNotice = connection.errorKind === 'unavailable' ? RetryNotice : ReconnectNotice;
+        return <FailureNotice key={connection.id} connection={connection} />;
+      })}
+      <HealthBanner />
+    </>
+  );
 }

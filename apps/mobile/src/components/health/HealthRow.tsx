@@ -3,7 +3,7 @@ import { useAccount, useAppSelector } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useObservable } from '../../hooks/useObservable';
 import { selectHealthConnection, type HealthSync } from '../../lib/health/healthSync';
-import { Button, Group, Hint, IconTile, Notice, SwitchRow, useDialog } from '../common';
+import { Group, Hint, IconTile, SwitchRow, Text, useDialog } from '../common';
 import { describeLastSync } from '../connections/statusText';
 import { useDisconnect } from '../connections/useDisconnect';
 import { HealthSyncContext } from './HealthProvider';
@@ -14,8 +14,9 @@ function HealthConnection({ healthSync }: { healthSync: HealthSync }) {
   const checkpoint = useObservable(healthSync.checkpoint);
   const connection = useAppSelector(selectHealthConnection);
   const isConnected = checkpoint !== null && connection !== undefined;
+  const hasError = isConnected && connection.state === 'error';
+  const connectedTone = hasError ? 'due' : 'action';
 
-  const retry = useAction(() => healthSync.syncWorkouts());
   const disconnect = useDisconnect('health');
   const connect = useAction(async () => {
     const isConfirmed = await confirm({
@@ -37,28 +38,17 @@ function HealthConnection({ healthSync }: { healthSync: HealthSync }) {
               ? describeLastSync(checkpoint.lastSyncAt, clock.now())
               : 'Rides and snow days from your Apple Watch'
           }
-          leading={<IconTile name="heart-pulse" tone={isConnected ? 'action' : 'secondary'} size={44} />}
+          leading={<IconTile name="heart-pulse" tone={isConnected ? connectedTone : 'secondary'} size={44} />}
           value={isConnected}
           onChange={isConnected ? disconnect.run : connect.run}
-        />
-      </Group>
-      {isConnected && connection.state === 'error' && (
-        <Notice
-          icon="sync-alert"
-          tone="due"
-          title="Apple Health sync failed"
-          detail="New workouts may be missing. Those already here are safe."
         >
-          <Button
-            label="Retry"
-            spokenLabel="Retry Apple Health"
-            kind="secondary"
-            size="thumb"
-            busy={retry.busy}
-            onPress={retry.run}
-          />
-        </Notice>
-      )}
+          {hasError && (
+            <Text kind="detail" tone="due">
+              Sync failed
+            </Text>
+          )}
+        </SwitchRow>
+      </Group>
       {isConnected && connection.state === 'connected' && (
         <Hint>
           Missing a workout? In the Health app, open Sharing, then Apps, and allow Workouts and Workout Routes.
