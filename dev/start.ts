@@ -21,6 +21,7 @@ function giveUp({ code, port, message }: NodeJS.ErrnoException & { port?: number
   process.exit(1);
 }
 
+console.log('Starting Bike Ski Log. The first start also creates the demo account.');
 await createDatabaseIfMissing(DATABASE_URL).catch(giveUp);
 execSync('npm run -s build:web', { cwd: projectPath(''), stdio: 'inherit' });
 const server = await startStandInServer({

@@ -3,6 +3,9 @@ import { colors, fonts } from '@bikeskilog/mobile/src/constants/theme';
 
 const CSS = `
   body { background: #050606; color-scheme: dark; }
+  /* As on a phone: text has no automatic minimum width, and a covered screen keeps its layout and scroll position. */
+  :where([dir=auto]) { min-width: 0; }
+  .dev-phone [aria-hidden=true][style*='display: none'] { display: flex !important; visibility: hidden; }
   .dev-desk { display: flex; flex: 1; min-width: 0; align-items: center; justify-content: center; }
   .dev-phone { display: flex; flex-direction: column; position: relative; width: 100%; height: 100%; overflow: hidden; background: ${colors.canvas}; }
   .dev-controls { display: none; position: fixed; inset: 0 0 0 auto; z-index: 1; width: 270px; padding: 20px; overflow: auto;

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startStandInServer } from '../../test/support/standInServer';
 import { DEMO_RIDER } from '../logins';
 import { seedDemo } from '.';
@@ -44,6 +44,24 @@ test('the latest ride sets a personal best', async () => {
 
 test.each(['/suspension', '/routes'])('%s lists three records', async (path) => {
   expect(await rider.must('GET', path)).toHaveLength(3);
+});
+
+test('the approved estimate predates the work that it led to', async () => {
+  const approved = (await rider.must('GET', '/estimates')).find(({ state }) => state === 'approved');
+  const records = await rider.must('GET', '/service-records');
+  const work = records.find(({ source, kind }) => source === 'shop' && kind === 'service');
+  expect(Date.parse(approved.createdAt)).toBeLessThan(Date.parse(work.servicedAt));
+});
+
+test('an interrupted run leaves no partial demo account', async () => {
+  const otherServer = await startStandInServer({});
+  onTestFinished(() => otherServer.close());
+  const signUp = async (email) => ({
+    ...(await otherServer.signUp(email)),
+    addActivity: () => Promise.reject(new Error('Interrupted')),
+  });
+  await expect(seedDemo({ ...otherServer, signUp })).rejects.toThrow('Interrupted');
+  expect(await (await otherServer.signUp(DEMO_RIDER)).must('GET', '/gear')).toEqual([]);
 });
 
 test('seeding again changes nothing', async () => {

@@ -54,7 +54,8 @@ export async function seedDemo(server: StandInServer): Promise<void> {
   await loadSharedTrails(db, trails);
 
   const nowMs = Date.now();
-  const rider = await server.signUp(DEMO_RIDER);
+  const rider = await server.signUp();
+  await rider.must('PATCH', '/me', { displayName: 'Demo Rider' });
   const gear = await seedGear(rider);
   const activities = await seedSeason(rider, gear, nowMs);
   await seedServiceRecords(rider, gear, activities);
@@ -64,4 +65,6 @@ export async function seedDemo(server: StandInServer): Promise<void> {
     points: lineNames.flatMap(getDemoLinePoints),
   }));
   await seedShopAndRoutes(server, { rider, bike: gear.enduro, lines });
+  // The account gets its address last, so that an interrupted run is repeated and not taken for a complete one.
+  await db.update(users).set({ email: DEMO_RIDER }).where(eq(users.id, rider.id));
 }

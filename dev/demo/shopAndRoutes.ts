@@ -3,7 +3,7 @@ import { DAY_MS, type GearReply } from '@bikeskilog/core/api';
 import { encodeRoutePoints, type RoutePoint } from '@bikeskilog/core/route';
 import { standardPartId } from '@bikeskilog/core/wear';
 import { removeShop } from '@bikeskilog/server/shops/registry';
-import { shops } from '@bikeskilog/server/shops/tables';
+import { estimates, shops } from '@bikeskilog/server/shops/tables';
 import type { Rider } from '../../test/support/rider';
 import { createShop } from '../../test/support/shop';
 import type { StandInServer } from '../../test/support/standInServer';
@@ -19,7 +19,8 @@ export interface DemoFixture {
 
 const SHOP_NAME = 'Ridgeline Cycles';
 
-const getPastDate = (daysAgo: number) => new Date(Date.now() - daysAgo * DAY_MS).toISOString().slice(0, 10);
+const getPastInstant = (daysAgo: number) => new Date(Date.now() - daysAgo * DAY_MS).toISOString();
+const getPastDate = (daysAgo: number) => getPastInstant(daysAgo).slice(0, 10);
 
 /** Adds the routes, and a linked shop with a work order, an inspection, an approved estimate and a pending one. */
 export async function seedShopAndRoutes(server: StandInServer, { rider, bike, lines }: DemoFixture): Promise<void> {
@@ -36,6 +37,10 @@ export async function seedShopAndRoutes(server: StandInServer, { rider, bike, li
     { desc: 'Tubeless fitting and sealant', price: 2400 },
   ]);
   await rider.must('POST', `/estimates/${tireEstimate.id}/approve`);
+  await server.context.db
+    .update(estimates)
+    .set({ createdAt: getPastInstant(31), respondedAt: getPastInstant(30) })
+    .where(eq(estimates.id, tireEstimate.id));
   await shop.publishWork(bike.id, {
     date: getPastDate(28),
     partIds: [standardPartId(bike.id, 'tires')],
