@@ -41,6 +41,13 @@ test('thumbnails are drawn without fetching a track', async ({ page, rider }) =>
   await inspectScreen(page, 'activities');
 });
 
+test('a pedaled ride lists its climb, and a lifted ride its descent', async ({ page, rider }) => {
+  await rider.addActivity({}, createDemoTrack('trail', Date.parse('2024-04-20T09:00:00Z'), 1));
+  await rider.addActivity({}, createDemoTrack('bikePark', Date.parse('2024-04-13T09:00:00Z'), 1));
+  await page.goto('/activities');
+  await expect(getRows(page)).toHaveText([/km · [\d,]+ m up/, /km · [\d,]+ m down/]);
+});
+
 test('chips mark the activities that need an answer', async ({ page, rider }) => {
   const bike = await rider.addGear({ name: 'Long-travel enduro bike with the coil shock and heavy casing' });
   await rider.addGear({ type: 'skis' });

@@ -78,3 +78,11 @@ test('leaves out unconfirmed snow days and says how many wait', async ({ page, r
   await expect(screen(page).getByText('Nothing yet this week')).toBeVisible();
   await inspectScreen(page, 'stats-empty');
 });
+
+test('the line about unconfirmed snow days leads to confirming them', async ({ page, rider }) => {
+  await rider.addActivity({ sport: 'ski', source: 'garmin' });
+  await rider.addActivity({ sport: 'ski', source: 'garmin' });
+  await openStats(page);
+  await press(page, /^2 snow days waiting/);
+  await expect(screen(page).getByRole('button', { name: 'Confirm 2 snow days' })).toBeVisible();
+});

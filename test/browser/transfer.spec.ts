@@ -64,6 +64,14 @@ test.describe('Import files', () => {
     expect(await rider.must('GET', '/activities')).toMatchObject([{ sport: 'ski' }]);
   });
 
+  test('a filter is cleared when its last file is answered', async ({ page }) => {
+    await chooseFiles(page, { 'track.gpx': createMinimalGpx({ startAt: '2026-02-03T08:00:00Z' }) });
+    await screen(page).getByRole('checkbox', { name: 'Needs a sport 1' }).click();
+    await press(page, 'Choose a sport for 1 file');
+    await answer(page, 'Ride');
+    await expect(getResultRows(page)).toHaveText([/track.gpxImported/]);
+  });
+
   test('a zip ends in the review step', async ({ page }) => {
     await chooseFiles(page, { 'export.zip': zipSync({ 'activities/1.fit': FIT_RIDE }) });
     await press(page, /^Review 1 imported activity/);

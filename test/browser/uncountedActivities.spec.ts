@@ -25,7 +25,7 @@ test('an imported snow day counts only once confirmed', { tag: '@check-4' }, asy
   await expect(screen(page).getByRole('group', { name: 'Snow days: 1' })).toBeVisible();
   await expect(screen(page).getByRole('group', { name: 'Moving: 4 h' })).toBeVisible();
   await openGear(page, skis.name);
-  await expect(findPartRow(page, 'Edges')).toContainText(/1 day\D*6 of 20 h/);
+  await expect(findPartRow(page, 'Edges')).toContainText(/1 snow day\D*6 of 20 h/);
   await inspectScreen(page, 'gear-snow');
   await expect.poll(() => rider.part(skis.id, 'edges')).toMatchObject({ wearHours: 6 });
 });
@@ -61,6 +61,14 @@ test('gear is assigned to the rides of a date range', async ({ page, rider }) =>
 
   await expect(screen(page).getByText('2 rides need gear')).toBeVisible();
   await expectPartWear(page, 'Enduro', 'Chain', '2 of 60 h');
+});
+
+test('Assign gear points to the indoor rides that the prompt counted', async ({ page, rider }) => {
+  await rider.addActivity();
+  await rider.addActivity({ setting: 'indoor' });
+  await page.goto('/');
+  await press(page, /^2 rides need gear/);
+  await expect(screen(page).getByText('1 ride needs gear under Indoor.')).toBeVisible();
 });
 
 test('moving rides from other gear asks first', async ({ page, rider }) => {

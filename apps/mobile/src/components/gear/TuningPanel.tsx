@@ -25,8 +25,9 @@ function TuningCard({ gearWear, wear }: { gearWear: GearWearWithRecords; wear: P
           <StatusChip wear={wear} />
         </SplitLine>
         <Stat
-          value={countOf(activityCount, 'day')}
-          label={lastService ? `Since ${completed.toLowerCase()}` : 'On snow so far'}
+          value={countOf(activityCount, 'snow day')}
+          label={lastService ? `Since ${completed.toLowerCase()}` : 'So far'}
+          size="compactFigure"
         />
         <WearBar wear={wear} />
         <View style={styles.details}>

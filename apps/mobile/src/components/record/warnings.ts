@@ -68,7 +68,7 @@ export const WARNINGS: Record<Warning, WarningText> = {
     icon: 'cellphone-lock',
     tone: 'soon',
     title: 'Recording stops when the screen locks',
-    detail: 'Tap to allow location all the time.',
+    detail: 'Tap to allow location all the time, so your track is recorded even when the app is closed.',
   },
 };
 

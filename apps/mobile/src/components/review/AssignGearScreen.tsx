@@ -56,6 +56,7 @@ export function AssignGearScreen({ gearId }: { gearId?: string }) {
   );
   const noun = CATEGORY_NOUNS[assignment.category];
   const selectedCount = countOf(selection.selected.length, noun);
+  const indoorCount = withoutGear.filter((ride) => getActivityCategory(ride) === 'indoor').length;
   const today = deviceDay(account.clock.now());
 
   const assignGear = useAction(async () => {
@@ -97,6 +98,9 @@ export function AssignGearScreen({ gearId }: { gearId?: string }) {
         />
       )}
       <Segmented label="Activities" options={CATEGORY_LABELS} value={assignment.category} onChange={changeCategory} />
+      {assignment.category === 'ride' && indoorCount > 0 && (
+        <Hint>{`${countOf(indoorCount, 'ride needs', 'rides need')} gear under Indoor.`}</Hint>
+      )}
       <AssignmentFields
         value={assignment}
         defaultRange={{ from: matchedRange?.from ?? assignment.to ?? today, to: today }}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 import { needsGear } from '@bikeskilog/core/activity';
 import type { Activity } from '@bikeskilog/core/api';
 import { countOf } from '@bikeskilog/core/format';
@@ -31,6 +32,7 @@ export function SnowDaysScreen() {
   const selection = useActivitySelection(unconfirmed);
   const [choices, setChoices] = useState<Partial<SnowDayChoices>>({});
   const [showErrors, setShowErrors] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
 
   const days = selection.selected.map((day) => ({ ...day, ...choices, confirmed: true }));
   const lacksGear = days.some(needsGear);
@@ -40,7 +42,7 @@ export function SnowDaysScreen() {
 
   const confirmDays = useAction(async () => {
     setShowErrors(lacksGear || lacksSnow);
-    if (lacksGear || lacksSnow) return;
+    if (lacksGear || lacksSnow) return scrollRef.current?.scrollTo({ y: 0, animated: false });
     await editActivities(account, selection.selected, { ...choices, confirmed: true });
     showToast(`${countOf(days.length, 'snow day')} confirmed`);
     if (days.length === unconfirmed.length) return goBack();
@@ -64,6 +66,7 @@ export function SnowDaysScreen() {
   return (
     <Screen
       title={TITLE}
+      scrollRef={scrollRef}
       footer={
         <Button
           label={`Confirm ${countOf(days.length, 'snow day')}`}

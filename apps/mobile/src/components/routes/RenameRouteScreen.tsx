@@ -11,7 +11,7 @@ export function RenameRouteScreen() {
   if (!route) return <MissingScreen what="route" />;
   return (
     <NameForm
-      title="Rename Route"
+      title="Rename route"
       label="Route name"
       defaultName={route.name}
       onSave={(name) => renameRoute(account, route, name)}

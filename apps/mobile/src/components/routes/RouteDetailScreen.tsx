@@ -69,8 +69,8 @@ function RouteMenu({ route }: { route: Route }) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    await deleteRoute(account, route);
     goBack('/route');
+    await deleteRoute(account, route);
   });
 
   return (

@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import type { ServiceRecord } from '@bikeskilog/core/api';
 import { localDay } from '@bikeskilog/core/format';
 import { computeGearWear, type WearService } from '@bikeskilog/core/wear';
@@ -41,6 +43,7 @@ export function ServiceForm(props: ServiceFormProps) {
   const { value: photo, onChange: setPhoto } = useController({ control, name: 'photo' }).field;
   const releaseGuard = useLeaveGuard(formState.isDirty);
   const showToast = useToast();
+  const scrollRef = useRef<ScrollView>(null);
 
   function changeDate(nextDate: string) {
     setDate(nextDate);
@@ -52,12 +55,15 @@ export function ServiceForm(props: ServiceFormProps) {
     goBack(`/gear/${gear.id}`);
   }
 
-  const save = useAction(
-    handleSubmit(async (values) => {
-      await saveService(values);
-      showToast(record ? 'Service updated' : 'Service logged');
-      closeForm();
-    }),
+  const save = useAction(() =>
+    handleSubmit(
+      async (values) => {
+        await saveService(values);
+        showToast(record ? 'Service updated' : 'Service logged');
+        closeForm();
+      },
+      (errors) => errors.partIds && scrollRef.current?.scrollTo({ y: 0, animated: false }),
+    )(),
   );
 
   const draft: WearService = { kind: 'service', partIds, servicedAt: resolveServicedAt(date, order) };
@@ -67,6 +73,7 @@ export function ServiceForm(props: ServiceFormProps) {
   return (
     <Screen
       title={record ? 'Edit Service' : 'Log Service'}
+      scrollRef={scrollRef}
       action={record && <DeleteServiceButton record={record} onDeleting={closeForm} />}
       footer={<Button label="Save" busy={save.busy} onPress={save.run} />}
     >

@@ -57,7 +57,7 @@ export function DeleteAccountScreen() {
   );
 
   return (
-    <Screen title="Delete Account" footer={footer}>
+    <Screen title="Delete account" footer={footer}>
       <Text kind="headline">This cannot be undone</Text>
       <Notice
         icon="tray-arrow-down"

@@ -8,7 +8,7 @@ export function DisplayNameScreen() {
   const profile = useProfile();
   return (
     <NameForm
-      title="Your Name"
+      title="Your name"
       label="Display name"
       defaultName={profile.displayName}
       onSave={(displayName) => editProfile(account, { displayName })}

@@ -15,6 +15,7 @@ const PERIOD_LABELS: Record<PeriodKind, string> = { week: 'Week', month: 'Month'
 
 function UnconfirmedNotice() {
   const snowDays = useAppSelector(selectUnconfirmedSnowDays);
+  const areAllInReview = snowDays.every(({ inReview }) => inReview);
   if (snowDays.length === 0) return null;
   const isSingle = snowDays.length === 1;
   return (
@@ -23,7 +24,7 @@ function UnconfirmedNotice() {
       tone="snow"
       title={`${countOf(snowDays.length, 'snow day')} waiting to be confirmed`}
       detail={`${isSingle ? 'It counts' : 'They count'} once you pick gear and snow.`}
-      onPress={() => router.navigate(isSingle ? `/activity/${snowDays[0].id}` : '/activities')}
+      onPress={() => router.push(areAllInReview ? '/review' : '/snow-days')}
     />
   );
 }

@@ -71,8 +71,8 @@ function SetupForm({ gear, defaultValues, setup }: SetupFormProps) {
   const remove = useAction(async (target: SuspensionSetup) => {
     const message = 'Its pressures, sag and clicks are deleted for good.';
     if (!(await confirm({ title: `Delete ${target.label}?`, message, action: 'Delete', destructive: true }))) return;
-    await deleteSetup(account, target);
     closeForm();
+    await deleteSetup(account, target);
   });
 
   const renderField = (setting: SuspensionSetting, inputMode: 'decimal' | 'numeric' = 'decimal') => {
@@ -82,7 +82,7 @@ function SetupForm({ gear, defaultValues, setup }: SetupFormProps) {
 
   return (
     <Screen
-      title={setup ? 'Edit Setup' : 'Add Setup'}
+      title={setup ? 'Edit setup' : 'Add setup'}
       action={setup && <IconButton label="Delete setup" icon="trash-can-outline" onPress={() => remove.run(setup)} />}
       footer={<Button label="Save" busy={save.busy} onPress={save.run} />}
     >

@@ -10,6 +10,8 @@ import { Button, EmptyState, GroupItem, Notice, Screen } from '../common';
 import { UnsentRow } from './UnsentRow';
 import { useSyncStatus } from './useSyncStatus';
 
+const TITLE = 'Unsent changes';
+
 export function SyncScreen() {
   const unsent = useAppSelector(selectUnsent);
   const needsSignIn = useAppSelector((state) => state.sync.problem === 'signIn');
@@ -23,23 +25,31 @@ export function SyncScreen() {
     <Button label="Sync now" icon="sync" busy={refreshing} onPress={onRefresh} />
   );
 
+  const statusNotice = status && <Notice {...status} />;
+
+  if (unsent.length === 0) {
+    return (
+      <Screen title={TITLE} footer={footer}>
+        {statusNotice}
+        <EmptyState
+          icon="cloud-check-outline"
+          title="Nothing is waiting"
+          message="Every change on this phone has been uploaded."
+        />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen title="Unsent changes" bare footer={footer}>
+    <Screen title={TITLE} bare footer={footer}>
       <FlashList
         data={unsent}
         keyExtractor={(write) => String(write.seq)}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={<View style={styles.header}>{status && <Notice {...status} />}</View>}
-        ListEmptyComponent={
-          <EmptyState
-            icon="cloud-check-outline"
-            title="Nothing is waiting"
-            message="Every change on this phone has been uploaded."
-          />
-        }
+        ListHeaderComponent={<View style={styles.header}>{statusNotice}</View>}
         renderItem={({ item, index }) => (
           <GroupItem first={index === 0} last={index === unsent.length - 1}>
-            <UnsentRow write={item} />
+            <UnsentRow key={item.seq} write={item} />
           </GroupItem>
         )}
       />

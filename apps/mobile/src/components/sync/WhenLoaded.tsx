@@ -1,7 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { useAppSelector } from '../../hooks/useAccount';
 import { useRefresh } from '../../hooks/useRefresh';
-import { Button, EmptyState, Skeleton } from '../common';
+// Importing from `../common` would be circular, because its `MissingScreen` imports this module.
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Skeleton } from '../common/Skeleton';
 
 /** Wraps an empty state, so that an account that has not arrived on this phone yet never reads as empty. */
 export function WhenLoaded({ children }: PropsWithChildren) {

@@ -15,7 +15,7 @@ import { Button, EmptyState, Hint, MissingScreen, Screen } from '../common';
 import { NameForm } from '../common/NameForm';
 import { TrailMap } from './TrailMap';
 
-const TITLE = 'New Trail';
+const TITLE = 'New trail';
 
 type TimeRange = Pick<TrailInput, 'startAt' | 'endAt'>;
 

@@ -11,7 +11,7 @@ export function RenameTrailScreen({ trailId }: { trailId: string }) {
   if (!trail || trail.shared) return <MissingScreen what="trail" />;
   return (
     <NameForm
-      title="Rename Trail"
+      title="Rename trail"
       label="Trail name"
       defaultName={trail.name}
       onSave={(name) => renameTrail(account, trail, name)}

@@ -41,8 +41,8 @@ function PrivateTrailMenu({ trail }: { trail: Trail }) {
   const remove = useAction(async () => {
     const message = 'Your times on it are deleted too. The rides stay.';
     if (!(await confirm({ title: `Delete ${trail.name}?`, message, action: 'Delete', destructive: true }))) return;
-    await deleteTrail(account, trail);
     goBack('/trail');
+    await deleteTrail(account, trail);
   });
   return (
     <Menu

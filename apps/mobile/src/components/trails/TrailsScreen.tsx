@@ -8,7 +8,7 @@ import { selectTrailSummaries } from '../../store/trailSelectors';
 import { Button, EmptyState, GroupItem, Hint, Row, Screen, Text } from '../common';
 import { WhenLoaded } from '../sync/WhenLoaded';
 
-const TITLE = 'Trail Times';
+const TITLE = 'Trail times';
 
 export function TrailsScreen() {
   const format = useFormat();

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ExportFormat } from '@bikeskilog/core/export';
-import { countOf, formatNumber } from '@bikeskilog/core/format';
+import { formatNumber } from '@bikeskilog/core/format';
 import { useAccount, useRecords } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import { ShownError } from '../../lib/errorText';
 import { selectUnsent } from '../../store/selectors';
 import { Button, EmptyState, Field, Group, Hint, IconTile, Row, Screen, Segmented, useDialog } from '../common';
+import { formatActivityCount } from '../gear/wearText';
 import { WhenLoaded } from '../sync/WhenLoaded';
 import { TransferButton } from './TransferButton';
 import { useTransfer } from './useTransfer';
@@ -17,8 +18,6 @@ const FORMAT_HINTS: Record<ExportFormat, string> = {
   fit: 'Small, and what Garmin Connect and training apps expect.',
   gpx: 'Larger, and opens in almost any map app.',
 };
-
-const describeActivityCount = (count: number) => countOf(count, 'activity', 'activities');
 
 export function ExportScreen() {
   const { api, store, sync } = useAccount();
@@ -35,7 +34,7 @@ export function ExportScreen() {
     const unsentCount = selectUnsent(store.getState()).filter((write) => write.trackRef).length;
     if (unsentCount === 0) return true;
     return confirm({
-      title: `${describeActivityCount(unsentCount)} will be missing`,
+      title: `${formatActivityCount(unsentCount)} will be missing`,
       message: 'What has not been uploaded yet is not in the zip. You can export it from its own screen.',
       action: 'Download anyway',
     });
@@ -74,7 +73,7 @@ export function ExportScreen() {
     <Screen title={TITLE} footer={<TransferButton label="Download zip" icon="tray-arrow-down" transfer={transfer} />}>
       <Group>
         <Row
-          title={describeActivityCount(exportableCount)}
+          title={formatActivityCount(exportableCount)}
           detail="One file for each ride and snow day, with every point"
           leading={<IconTile name="folder-zip-outline" />}
         />
@@ -82,7 +81,7 @@ export function ExportScreen() {
       <Field label="File format" hint={FORMAT_HINTS[format]}>
         <Segmented<ExportFormat> label="File format" options={FORMAT_LABELS} value={format} onChange={setFormat} />
       </Field>
-      {tracklessCount > 0 && <Hint>Left out: {describeActivityCount(tracklessCount)} without a track.</Hint>}
+      {tracklessCount > 0 && <Hint>Left out: {formatActivityCount(tracklessCount)} without a track.</Hint>}
     </Screen>
   );
 }

@@ -37,6 +37,7 @@ export function ImportScreen() {
   const counts = results?.counts ?? {};
   const hasResults = Object.keys(counts).length > 0;
   const isFinished = hasResults && !counts.pending;
+  if (outcomeFilter && !counts[outcomeFilter]) setOutcomeFilter(null);
 
   /** Without `file`, the answer applies to every file that needs a sport. */
   const chooseSport = useAction(async (file?: FileResult) => {
@@ -49,7 +50,6 @@ export function ImportScreen() {
 
   const clearResults = useAction(async () => {
     await api.send('DELETE', '/imports');
-    setOutcomeFilter(null);
     reloadResults();
   });
 

@@ -17,7 +17,7 @@ interface OutcomeFilterProps {
 export function OutcomeFilter({ counts, value, onChange }: OutcomeFilterProps) {
   return (
     <View role="group" aria-label="Results" style={styles.pills}>
-      {OUTCOMES.filter((outcome) => counts[outcome] || outcome === value).map((outcome) => {
+      {OUTCOMES.filter((outcome) => counts[outcome]).map((outcome) => {
         const { label, icon, tone } = OUTCOME_STYLES[outcome];
         const isSelected = outcome === value;
         return (

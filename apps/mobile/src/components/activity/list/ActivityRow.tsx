@@ -19,12 +19,16 @@ import { Chip, Icon, Tap, Text } from '../../common';
 import { SyncChip, useUnsentState } from '../../sync/SyncChip';
 import { TrackThumbnail } from './TrackThumbnail';
 
-function formatTotals({ sport, movingSec, distanceM, climbM, descentM, runs }: Activity, format: Formatter): string {
+/** A ride with a lift or shuttle shows its descent, because its climb was not pedaled. */
+function formatTotals(activity: Activity, format: Formatter): string {
+  const { sport, movingSec, distanceM, climbM, descentM, runs, uplift } = activity;
   const time = `${formatHoursMinutes(movingSec)} h`;
+  const climb = climbM > 0 && `${format.height(climbM).text} up`;
+  const descent = descentM > 0 && `${format.height(descentM).text} down`;
   const totals =
     sport === 'ride'
-      ? [time, distanceM > 0 && format.distance(distanceM).text, climbM > 0 && `${format.height(climbM).text} up`]
-      : [runs > 0 && countOf(runs, 'run'), descentM > 0 && `${format.height(descentM).text} down`, time];
+      ? [time, distanceM > 0 && format.distance(distanceM).text, uplift ? descent : climb]
+      : [runs > 0 && countOf(runs, 'run'), descent, time];
   return totals.filter(Boolean).join(' · ');
 }
 
