@@ -63,6 +63,21 @@ test('gear is assigned to the rides of a date range', async ({ page, rider }) =>
   await expectPartWear(page, 'Enduro', 'Chain', '2 of 60 h');
 });
 
+test('Quiver prompts for a possible duplicate, and is not "Good to go" until it is answered', async ({
+  page,
+  rider,
+}) => {
+  const { id: gearId } = await rider.addGear();
+  await rider.addActivity({ gearId, startAt: '2024-06-01T09:00:00Z', movingSec: 1200 });
+  await rider.addActivity({ source: 'garmin', startAt: '2024-06-01T09:00:00Z', movingSec: 10_800 });
+  await page.goto('/');
+  await expect(screen(page).getByTestId('verdict')).toHaveText('Nothing due so far1 activity is not counted yet.');
+  await press(page, /^Check 1 possible duplicate/);
+  await press(page, 'Keep');
+  await press(page, 'Back');
+  await expect(screen(page).getByTestId('verdict')).toContainText('Good to go');
+});
+
 test('Assign gear points to the indoor rides that the prompt counted', async ({ page, rider }) => {
   await rider.addActivity();
   await rider.addActivity({ setting: 'indoor' });

@@ -7,6 +7,7 @@ import { useAccount, useAppSelector, useRecords } from '../../hooks/useAccount';
 import { selectUnresolvedActivities } from '../../store/wearSelectors';
 import { Notice } from '../common';
 import { ReviewPrompt } from '../connections/ReviewPrompt';
+import { selectPossibleDuplicates } from './possibleDuplicates';
 
 /** "Sunday’s snow day" within the past week, and otherwise "your snow day on 3 Jan". */
 function describeSnowDay(day: string, nowMs: number): string {
@@ -19,6 +20,7 @@ function describeSnowDay(day: string, nowMs: number): string {
 export function QuiverPrompts() {
   const { clock } = useAccount();
   const { unconfirmed, withoutGear } = useAppSelector(selectUnresolvedActivities);
+  const duplicates = useAppSelector(selectPossibleDuplicates);
   const estimates = useRecords('estimates').filter(({ state }) => state === 'pending');
   const isSingleSnowDay = unconfirmed.length === 1;
 
@@ -44,6 +46,14 @@ export function QuiverPrompts() {
           title={`${countOf(withoutGear.length, 'ride needs', 'rides need')} gear`}
           detail="Wear counts once you pick the bike."
           onPress={() => router.push('/assign-gear')}
+        />
+      )}
+      {duplicates.length > 0 && (
+        <Notice
+          icon="content-duplicate"
+          title={`Check ${countOf(duplicates.length, 'possible duplicate')}`}
+          detail={`${duplicates.length === 1 ? 'It' : 'Each'} counts only if you keep it.`}
+          onPress={() => router.push(`/activity/${duplicates[0].id}`)}
         />
       )}
       {estimates.length > 0 && (

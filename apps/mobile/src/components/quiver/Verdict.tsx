@@ -8,6 +8,7 @@ import type { AppState } from '../../store/store';
 import { selectPartsNeedingService, selectUnresolvedActivities } from '../../store/wearSelectors';
 import { Icon, Tap, Text } from '../common';
 import { formatVerdict } from '../gear/wearText';
+import { selectPossibleDuplicates } from './possibleDuplicates';
 
 const INCOMPLETE_VERDICT = { title: 'Still fetching your log', detail: 'Wear may be higher than shown.' };
 const ALL_RETIRED_VERDICT = { title: 'All your gear is retired', detail: 'Add gear, or open an item to restore it.' };
@@ -16,7 +17,9 @@ function selectVerdict(state: AppState) {
   if (!state.records.complete) return INCOMPLETE_VERDICT;
   if (selectActiveGear(state).length === 0) return ALL_RETIRED_VERDICT;
   const { inReview, unconfirmed, withoutGear } = selectUnresolvedActivities(state);
-  return formatVerdict(selectPartsNeedingService(state), inReview.length + unconfirmed.length + withoutGear.length);
+  const uncountedCount =
+    inReview.length + unconfirmed.length + withoutGear.length + selectPossibleDuplicates(state).length;
+  return formatVerdict(selectPartsNeedingService(state), uncountedCount);
 }
 
 /** Answers "can I ride today?", and opens the due list when that has entries. */
