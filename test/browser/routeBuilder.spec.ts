@@ -123,6 +123,15 @@ test('a route can be drawn with the keyboard', async ({ rider, openWebPage }) =>
   await expect(findHandles(builder)).toHaveCount(0);
 });
 
+test('the keyboard’s center mark shows after a key press and not after a click', async ({ rider, openWebPage }) => {
+  const map = findMap(await openWebPage('builder', rider.email));
+  const hasCenterMark = () => map.evaluate((element) => getComputedStyle(element, '::after').content !== 'none');
+  await map.press('ArrowUp');
+  expect(await hasCenterMark()).toBe(true);
+  await map.click({ position: CLICKS[0] });
+  expect(await hasCenterMark()).toBe(false);
+});
+
 test('a reopened route is updated in place', async ({ rider, openWebPage }) => {
   const acrossAntimeridian = [179.99, -179.99, -179.98].map((lon, index) => ({
     lat: -16.8 + index ** 2 / 200,

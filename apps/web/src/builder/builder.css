@@ -38,7 +38,7 @@
 }
 
 /* Marks where the Enter key adds a point. */
-.builder-map:focus-visible::after {
+.builder-map:focus-visible:not([data-pointer-input])::after {
   position: absolute;
   inset: 0;
   z-index: 700;

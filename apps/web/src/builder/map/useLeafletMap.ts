@@ -18,6 +18,10 @@ function createMap(container: HTMLElement, startPolyline: string | null): Leafle
   });
   map.attributionControl.setPrefix(false);
   control.zoom({ position: 'topright' }).addTo(map);
+  // Leaflet focuses the map by script on a click, which browsers treat as keyboard focus.
+  map.on('mousedown keydown keyup', ({ type }) =>
+    container.toggleAttribute('data-pointer-input', type === 'mousedown'),
+  );
   fitMapToPoints(map, decodePolyline(startPolyline ?? ''));
   return map;
 }
