@@ -1,4 +1,6 @@
 import { execSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { codeIn } from '../test/standIns/mailbox';
 import { createDatabaseIfMissing } from '../test/support/database';
@@ -13,25 +15,32 @@ const apiPort = Number(process.env.PORT ?? 4000);
 const appPort = Number(process.env.APP_PORT ?? 8081);
 const inboxPort = apiPort + 1;
 const appUrl = `http://localhost:${appPort}`;
+const appOrigins = [appUrl, `http://127.0.0.1:${appPort}`];
 
-function giveUp({ code, port, message }: NodeJS.ErrnoException & { port?: number }): never {
-  console.error(
-    code === 'EADDRINUSE' ? `Port ${port} is in use. Set PORT to a free one, with the next free too.` : message,
-  );
+function exitWithError({ code, port, message }: NodeJS.ErrnoException & { port?: number }): never {
+  const advice = port === appPort ? 'Set APP_PORT to a free one.' : 'Set PORT to a free one, with the next free too.';
+  console.error(code === 'EADDRINUSE' ? `Port ${port} is in use. ${advice}` : message);
   process.exit(1);
 }
 
+async function assertPortIsFree(port: number): Promise<void> {
+  const probe = createServer().listen(port, 'localhost');
+  await once(probe, 'listening');
+  await once(probe.close(), 'close');
+}
+
+await assertPortIsFree(appPort).catch(exitWithError);
 console.log('Starting Bike Ski Log. The first start also creates the demo account.');
-await createDatabaseIfMissing(DATABASE_URL).catch(giveUp);
+await createDatabaseIfMissing(DATABASE_URL).catch(exitWithError);
 execSync('npm run -s build:web', { cwd: projectPath(''), stdio: 'inherit' });
 const server = await startStandInServer({
-  env: { LOG_LEVEL: 'warn', ...process.env, DATABASE_URL, PORT: String(apiPort), CORS_ORIGINS: appUrl },
+  env: { LOG_LEVEL: 'warn', ...process.env, DATABASE_URL, PORT: String(apiPort), CORS_ORIGINS: appOrigins.join() },
   logTo: process.stdout,
-}).catch(giveUp);
+}).catch(exitWithError);
 await seedDemo(server);
 server.mailbox.sent.length = 0;
 server.mailbox.on('mail', (mail) => console.log(`Sign-in code for ${mail.to}: ${codeIn(mail)}`));
-await serveInbox(server.mailbox, inboxPort, appUrl).catch(giveUp);
+await serveInbox(server.mailbox, inboxPort, appOrigins).catch(exitWithError);
 
 const expo = spawn(process.execPath, [EXPO_CLI, 'start', '--web', '--localhost', '--port', String(appPort)], {
   cwd: projectPath('dev/app'),

@@ -3,8 +3,8 @@ import { colors, fonts } from '@bikeskilog/mobile/src/constants/theme';
 
 const CSS = `
   body { background: #050606; color-scheme: dark; }
-  /* As on a phone: text has no automatic minimum width, and a covered screen keeps its layout and scroll position. */
-  :where([dir=auto]) { min-width: 0; }
+  /* As on a phone: text wraps to its parent's width, and a covered screen keeps its layout and scroll position. */
+  :where([dir=auto]) { flex-shrink: 0; min-width: 0; max-width: 100%; }
   .dev-phone [aria-hidden=true][style*='display: none'] { display: flex !important; visibility: hidden; }
   .dev-desk { display: flex; flex: 1; min-width: 0; align-items: center; justify-content: center; }
   .dev-phone { display: flex; flex-direction: column; position: relative; width: 100%; height: 100%; overflow: hidden; background: ${colors.canvas}; }
@@ -24,6 +24,8 @@ const CSS = `
     background: ${colors.raised}; color: ${colors.secondary}; font: 9px/12px ${fonts.semibold}; cursor: pointer; }
   @media (min-width: 500px) {
     .dev-phone { width: 390px; max-height: 844px; border: 1px solid ${colors.hairline}; border-radius: 24px; }
+    /* Confines sheets and dialogs to the phone. */
+    body > div:has([aria-modal]) { position: fixed; inset: 0; width: 390px; max-height: 844px; margin: auto; border-radius: 24px; contain: paint; }
   }
   @media (min-width: 1020px) { .dev-controls { display: block; } .dev-handle { display: none; } }
 `;
