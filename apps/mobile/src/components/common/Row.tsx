@@ -64,7 +64,8 @@ export function CheckRow({ value, onChange, ...row }: ChoiceProps) {
 export function SwitchRow({ value, onChange, disabled, ...row }: ChoiceProps) {
   const toggle = (
     <Switch
-      aria-label={row.title}
+      // Unlike View, Switch ignores aria-label on iOS and Android.
+      accessibilityLabel={row.title}
       value={value}
       onValueChange={onChange}
       disabled={disabled ?? false}
