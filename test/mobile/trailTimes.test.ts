@@ -71,5 +71,7 @@ test('the effort shown offline for a new trail equals the one that the server st
     .map(({ trail: _trail, activity: _activity, ...effort }) => effort);
   expect(offlineEfforts).toHaveLength(1);
   await reconnect();
-  expect(await rider.must('GET', `/trail-efforts?trailId=${id}`)).toMatchObject(offlineEfforts);
+  expect(
+    await rider.must('GET', `/trail-efforts?trailId=${id}&activityId=${offlineEfforts[0].activityId}`),
+  ).toMatchObject(offlineEfforts);
 });
