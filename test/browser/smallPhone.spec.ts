@@ -1,4 +1,5 @@
-import { dialog, expect, openTab, pick, press, screen, test } from './support/fixtures';
+import { getFigure } from './support/activity';
+import { devControl, dialog, expect, openTab, pick, press, screen, test } from './support/fixtures';
 import { findGearCard } from './support/gear';
 
 const UNBROKEN_NAME = 'W'.repeat(60);
@@ -43,6 +44,19 @@ test('an unbroken name leaves a sheet’s Close button in view', async ({ page, 
   await press(page, new RegExp(`^${UNBROKEN_NAME}`));
   await press(page, 'More actions');
   await expect(dialog(page).getByRole('button', { name: 'Close' })).toBeInViewport({ ratio: 1 });
+});
+
+test('six-digit climbs stay in one row of Stats', async ({ page, rider }) => {
+  await rider.must('PATCH', '/me', { units: 'imperial' });
+  for (let day = 10; day <= 16; day++) {
+    await rider.addActivity({ startAt: `2025-03-${day}T09:00:00Z`, climbM: 9800, pedaledClimbM: 4900 });
+  }
+  await page.goto('/');
+  await devControl(page, 'setClock', Date.parse('2025-03-16T18:00:00Z'));
+  await openTab(page, 'Stats');
+  const pedaledBox = await getFigure(page, 'Pedaled up: 112,533 ft').boundingBox();
+  const liftedBox = await getFigure(page, 'Lifted: 112,533 ft').boundingBox();
+  expect(liftedBox!.y).toBe(pedaledBox!.y);
 });
 
 test('Log Service scrolls to its error', async ({ page, rider }) => {

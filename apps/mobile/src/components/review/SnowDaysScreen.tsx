@@ -52,7 +52,7 @@ export function SnowDaysScreen() {
 
   if (unconfirmed.length === 0) {
     return (
-      <Screen title={TITLE}>
+      <Screen title={TITLE} scrollRef={scrollRef}>
         <NothingPending
           icon="snowflake"
           tone="snow"

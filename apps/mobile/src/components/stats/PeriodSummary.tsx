@@ -1,6 +1,7 @@
 import { formatHours, formatNumber } from '@bikeskilog/core/format';
 import type { PeriodStats, TotalsBySport } from '@bikeskilog/core/stats';
 import { useFormat } from '../../hooks/useAccount';
+import { useIsNarrowWindow } from '../activity/useIsNarrowWindow';
 import { Group } from '../common';
 import { BarChart, type Series } from './BarChart';
 import { StatGrid } from '../common/StatGrid';
@@ -23,6 +24,7 @@ const CLIMB_SERIES: Series[] = [
 
 export function PeriodSummary({ stats }: { stats: PeriodStats }) {
   const format = useFormat();
+  const size = useIsNarrowWindow() ? 'compactFigure' : 'figure';
   const { ride, snow, buckets } = stats;
   const totals = [
     { label: 'Moving', ...formatMovingTime(ride.movingSec + snow.movingSec) },
@@ -34,7 +36,7 @@ export function PeriodSummary({ stats }: { stats: PeriodStats }) {
   ];
   return (
     <>
-      <StatGrid stats={totals} />
+      <StatGrid stats={totals.map((total) => ({ ...total, size }))} />
       <Group>
         <BarChart
           title="Hours"
