@@ -14,8 +14,8 @@ const bike = buildGear();
 const skis = buildGear({ type: 'skis' });
 const [chain] = standardParts(bike);
 
-const juneDay = (day) => `2024-06-${String(day).padStart(2, '0')}T09:00:00.000Z`;
-const buildRide = (day, fields = {}) => buildActivity({ startAt: juneDay(day), ...fields });
+const getJuneInstant = (day) => `2024-06-${String(day).padStart(2, '0')}T09:00:00.000Z`;
+const buildRide = (day, fields = {}) => buildActivity({ startAt: getJuneInstant(day), ...fields });
 const buildChainService = (servicedAt) => buildService(bike.id, ['chain'], servicedAt);
 const computeChainWear = (activities, services: Parameters<typeof buildLedger>[2] = [], fields = {}) =>
   computeGearWear(bike, [{ ...chain, ...fields }], activities, services).parts[0];
@@ -129,21 +129,23 @@ describe('services', () => {
 
   test('the first service drops the starting hours', () => {
     expect(computeChainWear([buildRide(2)], [], { startingHours: 47 }).wearHours).toBe(48);
-    expect(computeChainWear([buildRide(2)], [buildChainService(juneDay(1))], { startingHours: 47 }).wearHours).toBe(1);
+    expect(
+      computeChainWear([buildRide(2)], [buildChainService(getJuneInstant(1))], { startingHours: 47 }).wearHours,
+    ).toBe(1);
   });
 
   test('an inspection resets nothing', () => {
-    expect(computeChainWear([buildRide(1)], [{ ...buildChainService(juneDay(2)), kind: 'inspection' }]).wearHours).toBe(
-      1,
-    );
+    expect(
+      computeChainWear([buildRide(1)], [{ ...buildChainService(getJuneInstant(2)), kind: 'inspection' }]).wearHours,
+    ).toBe(1);
   });
 
   test('a service resets only the parts that it lists', () => {
-    expect(computeChainWear([buildRide(1)], [buildService(bike.id, ['tires'], juneDay(2))]).wearHours).toBe(1);
+    expect(computeChainWear([buildRide(1)], [buildService(bike.id, ['tires'], getJuneInstant(2))]).wearHours).toBe(1);
   });
 
   test('a part added later counts from its fitting date', () => {
-    expect(computeChainWear([buildRide(1), buildRide(3)], [], { fittedAt: juneDay(2) }).wearHours).toBe(1);
+    expect(computeChainWear([buildRide(1), buildRide(3)], [], { fittedAt: getJuneInstant(2) }).wearHours).toBe(1);
   });
 
   test('each past service lasted until the next one', () => {
@@ -153,7 +155,7 @@ describe('services', () => {
       buildRide(4),
       buildRide(6, { conditions: 'wet' }),
     ];
-    const periods = listServicePeriods(chain, rides, [juneDay(2), juneDay(5)].map(buildChainService));
+    const periods = listServicePeriods(chain, rides, [getJuneInstant(2), getJuneInstant(5)].map(buildChainService));
     expect(periods.map(({ service, ticks, activityCount }) => [service.date, toHours(ticks), activityCount])).toEqual([
       ['2024-06-05', 1.3, 1],
       ['2024-06-02', 2.6, 2],
@@ -176,7 +178,7 @@ describe('forecast', () => {
   });
 
   test('continues across a service', () => {
-    expect(computeChainWear(buildRides(3), [buildChainService(juneDay(9))]).remainingActivityCount).toBe(60);
+    expect(computeChainWear(buildRides(3), [buildChainService(getJuneInstant(9))]).remainingActivityCount).toBe(60);
   });
 
   test('is at least one activity until the part is due', () => {

@@ -41,7 +41,7 @@ afterEach(() => account.close());
 
 const listBestTimes = () => [...selectPersonalBests(account.store.getState()).values()].map((best) => best.elapsedSec);
 
-async function reconnect() {
+async function reconnectPhone() {
   phone.online.set(true);
   await account.sync.now();
 }
@@ -59,7 +59,7 @@ test('an unsent trim to exactly the trail keeps the personal best', async () => 
 
 test('a faster possible duplicate holds no personal best', async () => {
   await trail.addRide(rider, TUESDAY, 260);
-  await reconnect();
+  await reconnectPhone();
   expect(selectEfforts(account.store.getState())).toHaveLength(3);
   expect(listBestTimes()).toEqual([280]);
 });
@@ -70,7 +70,7 @@ test('the effort shown offline for a new trail equals the one that the server st
     .filter((effort) => effort.trailId === id)
     .map(({ trail: _trail, activity: _activity, ...effort }) => effort);
   expect(offlineEfforts).toHaveLength(1);
-  await reconnect();
+  await reconnectPhone();
   expect(
     await rider.must('GET', `/trail-efforts?trailId=${id}&activityId=${offlineEfforts[0].activityId}`),
   ).toMatchObject(offlineEfforts);

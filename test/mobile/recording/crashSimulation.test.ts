@@ -37,7 +37,7 @@ function createCrashingPhone(random) {
     if (simulation.isDead) throw new Error('The process was killed');
   }
 
-  function relaunch() {
+  function relaunchProcess() {
     simulation.isDead = false;
     simulation.app = phone.launchProcess(beforeWrite);
   }
@@ -51,12 +51,12 @@ function createCrashingPhone(random) {
         if (!simulation.isDead) throw error;
       });
       if (!simulation.isDead) break;
-      relaunch();
+      relaunchProcess();
     }
     simulation.killProbability = 0.03;
   }
 
-  relaunch();
+  relaunchProcess();
   return simulation;
 }
 
@@ -74,7 +74,7 @@ async function simulateRide(seed) {
     const [batch] = batches.splice(batches.length > 1 && random.chance(0.05) ? 1 : 0, 1);
     await simulation.app.deliverBatch(batch, ({ t, ele }) => (t < barometerEndSec ? ele + 90 : null));
     if (simulation.isDead) {
-      simulation.relaunch();
+      simulation.relaunchProcess();
       continue;
     }
     acknowledgedTimes.push(...batch.map(({ t }) => t));

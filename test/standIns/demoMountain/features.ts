@@ -28,7 +28,7 @@ const createPolygon = (properties: object, rings: Position[][]) =>
 const createRange = (start: number, end: number, step: number): number[] =>
   Array.from({ length: Math.floor((end - start) / step) + 1 }, (_, index) => start + index * step);
 
-const fromSampleGrid = ([column, row]: number[]): Position => [
+const convertGridToPosition = ([column, row]: number[]): Position => [
   column * SAMPLE_SPACING_M - HALF_EXTENT_M,
   row * SAMPLE_SPACING_M - HALF_EXTENT_M,
 ];
@@ -36,12 +36,12 @@ const fromSampleGrid = ([column, row]: number[]): Position => [
 /** The polygons in which `samples` reach `threshold`. */
 function traceRegions(samples: number[], threshold: number): Position[][][] {
   const { coordinates } = contours().size([SAMPLES_PER_SIDE, SAMPLES_PER_SIDE]).contour(samples, threshold);
-  return coordinates.map((rings) => rings.map((ring) => ring.map(fromSampleGrid)));
+  return coordinates.map((rings) => rings.map((ring) => ring.map(convertGridToPosition)));
 }
 
 function createTerrainLayers() {
   const indexes = createRange(0.5, SAMPLES_PER_SIDE, 1);
-  const positions = indexes.flatMap((row) => indexes.map((column) => fromSampleGrid([column, row])));
+  const positions = indexes.flatMap((row) => indexes.map((column) => convertGridToPosition([column, row])));
   const elevationsM = positions.map(([x, y]) => getElevationM(x, y));
   const roughnessM = positions.map(([x, y]) => 60 * sampleNoise(x, y, 820) + 25 * sampleNoise(y, x, 270));
   const forestScores = positions.map(([x, y], index) => {

@@ -17,9 +17,10 @@ export interface SharedTrailInput extends TrailGeometry {
 }
 
 function createDegreesSchema(axis: string, limit: number) {
-  const error = ({ input }: { input?: unknown }) =>
+  const formatError = ({ input }: { input?: unknown }) =>
     `expected a WGS 84 ${axis} from -${limit} to ${limit}, got ${JSON.stringify(input)}`;
-  return z.number({ error }).min(-limit, { error }).max(limit, { error });
+  const options = { error: formatError };
+  return z.number(options).min(-limit, options).max(limit, options);
 }
 
 const positionSchema = z

@@ -49,7 +49,7 @@ export function createTileLoader({ bundledTiles, cache, api }: TileLoaderOptions
     });
 
   /** Shares one call of `loadTile` among concurrent requests for an address, and keeps its result in memory. */
-  function deduplicate(loadTile: LoadTile): LoadTile {
+  function deduplicateRequests(loadTile: LoadTile): LoadTile {
     const pending = new Map<string, ReturnType<LoadTile>>();
     return async (address) => {
       const key = formatTileKey(address);
@@ -61,7 +61,7 @@ export function createTileLoader({ bundledTiles, cache, api }: TileLoaderOptions
     };
   }
 
-  const fetchTile = deduplicate(async (address) => {
+  const fetchTile = deduplicateRequests(async (address) => {
     const bytes = await api.bytes(`/tiles/${address.z}/${address.x}/${address.y}`, REQUEST_TIMEOUT_MS);
     if (bytes.length === 0) {
       missingOnServer.set(formatTileKey(address), true);
@@ -73,7 +73,7 @@ export function createTileLoader({ bundledTiles, cache, api }: TileLoaderOptions
     return tile;
   });
 
-  const readLocalTile = deduplicate(async (address) => {
+  const readLocalTile = deduplicateRequests(async (address) => {
     const bundledBytes = await bundledTiles.getTile(address).catch(() => null);
     const bundledTile = bundledBytes && (await scheduleDecode(address, bundledBytes));
     if (bundledTile) return bundledTile;
