@@ -18,13 +18,11 @@ const idsSchema = z.object({ summaryId: remoteIdField, activityId: makeLenient(r
 const getExternalId = (ids: z.infer<typeof idsSchema>) =>
   ids.activityId ?? ids.summaryId.replace(/-(detail|file)$/, '');
 
-const summaryEntrySchema = idsSchema
-  .extend(summarySchema.shape)
-  .transform((summary): GarminReference => ({
-    externalId: getExternalId(summary),
-    variant: 'summary',
-    payload: { summary },
-  }));
+const summaryEntrySchema = idsSchema.extend(summarySchema.shape).transform((summary): GarminReference => ({
+  externalId: getExternalId(summary),
+  variant: 'summary',
+  payload: { summary },
+}));
 
 /** The samples are validated during the import, so that the webhook is answered first. */
 const detailsEntrySchema = idsSchema
