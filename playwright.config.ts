@@ -9,7 +9,7 @@ export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/build.ts',
   forbidOnly: Boolean(process.env.CI),
-  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  workers: Math.min(4, Math.max(2, Math.floor(availableParallelism() / 2))),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 import { DATABASE_URL } from './dev/databaseUrl.ts';
 
@@ -13,6 +14,8 @@ export default defineConfig(({ mode }) => ({
     ],
     setupFiles: ['test/support/seedProperties.ts'],
     env: { DATABASE_URL },
+    // Each worker's server opens up to 20 connections, and PostgreSQL's default max_connections is 100.
+    maxWorkers: Math.min(4, Math.max(1, availableParallelism() - 1)),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { requireAssertions: true, poll: { timeout: 15_000 } },
