@@ -26,7 +26,15 @@ function createRandomPoints(random) {
 /** A phone whose process dies at random storage writes, either just before or just after the write takes effect. */
 function createCrashingPhone(random) {
   const phone = createRecordingPhone();
-  const simulation = { phone, app: null, isDead: false, killCount: 0, killProbability: 0, runInForeground, relaunch };
+  const simulation = {
+    phone,
+    app: null,
+    isDead: false,
+    killCount: 0,
+    killProbability: 0,
+    runInForeground,
+    relaunchProcess,
+  };
 
   function beforeWrite() {
     if (!simulation.isDead && random.chance(simulation.killProbability)) {
