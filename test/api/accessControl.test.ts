@@ -64,7 +64,8 @@ async function createPopulatedUser() {
   await shop.linkGear(client, gearId);
   ids['shop-links'] = (await client.must('GET', '/shop-links'))[0].id;
   ids.estimates = (await shop.publishEstimate(gearId)).id;
-  await waitUntil(async () => (await client.must('GET', '/trail-efforts')).length > 0);
+  // A trail-matching job that finished later would change the feed during a test.
+  await waitUntil(async () => (await server.context.pool.query('select from graphile_worker.jobs')).rowCount === 0);
   ids['trail-efforts'] = (await client.must('GET', '/trail-efforts'))[0].id;
   return { client, ids };
 }
