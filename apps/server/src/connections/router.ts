@@ -14,7 +14,7 @@ import { riderId } from '../auth/sessions';
 import type { Context } from '../context';
 import { parseInput } from '../http/errors';
 import { reading, writing } from '../http/handlers';
-import { createRateLimit } from '../http/rateLimit';
+import { createUserRateLimit } from '../http/rateLimit';
 import { buildAppReturnUrl, redeemAuthorization, startAuthorization } from './authorization';
 import { enqueueRevocations } from './jobs';
 import { connectProvider, disconnectProvider, requestFullHistory, requestSync } from './lifecycle';
@@ -48,11 +48,7 @@ export function createCallbackRouter(context: Context): Router {
 
 export function createConnectionsRouter(context: Context): Router {
   const { db } = context;
-  const countRequest = createRateLimit(context, 'provider-requests', PROVIDER_REQUESTS_PER_HOUR, 3600);
-  const limitRequests: RequestHandler<Params> = async (_req, res, next) => {
-    await countRequest(riderId(res));
-    next();
-  };
+  const limitRequests = createUserRateLimit(context, 'provider-requests', PROVIDER_REQUESTS_PER_HOUR, 3600);
 
   const listConnections = reading(db, (account) => account.list(connections));
   const listProviders = reading(db, async () => ({ providers: context.providers.map(({ name }) => name) }));

@@ -1,7 +1,8 @@
 import { isIPv6 } from 'node:net';
-import type { Request } from 'express';
+import type { Request, RequestHandler } from 'express';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { keyedHash } from '../auth/secrets';
+import { riderId } from '../auth/sessions';
 import type { Context } from '../context';
 import { HttpError } from './errors';
 
@@ -26,6 +27,20 @@ export function createRateLimit({ pool, settings }: Context, name: string, uses:
       const message = `Too many tries. Try again in ${Math.ceil(retryAfterSec / 60)} min`;
       throw new HttpError(429, 'rateLimited', message, { retryAfterSec });
     }
+  };
+}
+
+/** Middleware that counts each request against the signed-in user's limit of `maxRequests` per `windowSec`. */
+export function createUserRateLimit(
+  context: Context,
+  name: string,
+  maxRequests: number,
+  windowSec: number,
+): RequestHandler<Record<string, string>> {
+  const countRequest = createRateLimit(context, name, maxRequests, windowSec);
+  return async (_req, res, next) => {
+    await countRequest(riderId(res));
+    next();
   };
 }
 

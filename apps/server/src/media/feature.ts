@@ -6,7 +6,7 @@ import { riderId } from '../auth/sessions';
 import type { Context, Feature } from '../context';
 import { parseInput } from '../http/errors';
 import { creating } from '../http/handlers';
-import { createRateLimit } from '../http/rateLimit';
+import { createUserRateLimit } from '../http/rateLimit';
 import { createPhotoError, normalizePhoto } from './normalizePhoto';
 import { deleteUnattachedPhotos, storePhoto } from './photos';
 import { photos } from './tables';
@@ -24,12 +24,7 @@ const readPhotoBody: Handler = (req, res, next) =>
 
 export function createMediaFeature(context: Context): Feature {
   const { db } = context;
-  const countUpload = createRateLimit(context, 'photoUpload', UPLOADS_PER_MINUTE, 60);
-
-  const limitUploads: Handler = async (_req, res, next) => {
-    await countUpload(riderId(res));
-    next();
-  };
+  const limitUploads = createUserRateLimit(context, 'photoUpload', UPLOADS_PER_MINUTE, 60);
 
   const uploadPhoto: Handler = async (req, res, next) => {
     const { id = randomUUID() } = parseInput(photoUploadQuery, req.query);

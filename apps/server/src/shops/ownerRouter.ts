@@ -1,9 +1,8 @@
-import { Router, type RequestHandler } from 'express';
+import { Router } from 'express';
 import { shopEstimateRecord, shopLinkRecord } from '@bikeskilog/core/api';
-import { riderId } from '../auth/sessions';
 import type { Context } from '../context';
 import { creating, reading, writing } from '../http/handlers';
-import { createRateLimit } from '../http/rateLimit';
+import { createUserRateLimit } from '../http/rateLimit';
 import { answerEstimate } from './estimates';
 import { issueLinkCode, revokeLink } from './links';
 import { estimates, shopLinks } from './tables';
@@ -16,11 +15,7 @@ const estimateList = shopEstimateRecord.array();
 /** The endpoints for the owner of the gear. */
 export function createOwnerRouter(context: Context): Router {
   const { db, settings } = context;
-  const limitCodes = createRateLimit(context, 'shop-code', MAX_LINK_CODES_PER_HOUR, 3600);
-  const enforceCodeLimit: RequestHandler = async (_req, res, next) => {
-    await limitCodes(riderId(res));
-    next();
-  };
+  const enforceCodeLimit = createUserRateLimit(context, 'shop-code', MAX_LINK_CODES_PER_HOUR, 3600);
 
   const handleIssueCode = creating(db, (account, req) => issueLinkCode(account, req.params.id, settings.SECRET_KEY));
   const handleListLinks = reading(db, async (account) => shopLinkList.parse(await account.list(shopLinks)));
