@@ -5,7 +5,7 @@ import { Account } from '../account/account';
 import { riderId } from '../auth/sessions';
 import type { Context, Feature } from '../context';
 import { parseInput } from '../http/errors';
-import { creating } from '../http/handlers';
+import { createPreparedWriteHandler } from '../http/handlers';
 import { createUserRateLimit } from '../http/rateLimit';
 import { createPhotoError, normalizePhoto } from './normalizePhoto';
 import { deleteUnattachedPhotos, storePhoto } from './photos';
@@ -22,20 +22,20 @@ const readPhotoBody: Handler = (req, res, next) =>
     next(error?.status === 413 ? createPhotoError(413, `The photo is larger than ${MAX_PHOTO_MEGABYTES} MB`) : error),
   );
 
+async function parsePhotoUpload({ query, body }: { query: unknown; body: unknown }) {
+  const { id = randomUUID() } = parseInput(photoUploadQuery, query);
+  return { id, jpeg: await normalizePhoto(body) };
+}
+
 export function createMediaFeature(context: Context): Feature {
   const { db } = context;
   const limitUploads = createUserRateLimit(context, 'photoUpload', UPLOADS_PER_MINUTE, 60);
 
-  const uploadPhoto: Handler = async (req, res, next) => {
-    const { id = randomUUID() } = parseInput(photoUploadQuery, req.query);
-    // Encoding precedes the transaction, so that it does not hold the account's write lock.
-    const jpeg = await normalizePhoto(req.body);
-    const storeAndRespond = creating(db, async (account) => {
-      await storePhoto(account, id, jpeg);
-      return { id, url: toPhotoUrl(id) };
-    });
-    await storeAndRespond(req, res, next);
-  };
+  const uploadPhoto = createPreparedWriteHandler(db, parsePhotoUpload, async (account, { id, jpeg }, res) => {
+    await storePhoto(account, id, jpeg);
+    res.status(201);
+    return { id, url: toPhotoUrl(id) };
+  });
 
   const sendPhoto: Handler = async (req, res) => {
     const { jpeg } = await new Account(db, riderId(res)).get(photos, req.params.id);
